@@ -1,0 +1,15 @@
+"""Limits that the server enforces. Each refusal names its limit."""
+
+from datetime import timedelta
+
+MAX_ITEMS_PER_OUTLET = 5_000
+MAX_ITEM_QUANTITY = 1_000_000
+MAX_POINTS_PER_REQUEST = 10_000_000
+MAX_SPEND_SEN = 9_999_999
+MAX_NAME_LENGTH = 60
+MAX_NOTE_LENGTH = 500
+MAX_PHOTO_BYTES = 10 * 1024 * 1024
+MAX_PHOTO_PIXELS = 50_000_000
+MAX_IMPORT_BYTES = 10 * 1024 * 1024
+MAX_IMPORT_ROWS = 50_000
+MAX_WRITE_AGE = timedelta(days=90)
