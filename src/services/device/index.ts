@@ -1,0 +1,3 @@
+export { DeviceProvider, useDevice } from './DeviceProvider';
+export { serializeMultipartBody } from './multipart';
+export type * from './types';
