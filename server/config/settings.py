@@ -111,5 +111,6 @@ SPECTACULAR_SETTINGS = {
         "MovementType": "stock.models.MovementType",
         "MovementReason": "stock.models.MovementReason",
         "PointsEntryType": "customers.models.PointsEntryType",
+        "ReportPeriod": "reports.periods.PeriodUnit",
     },
 }

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from reports import views
+
+urlpatterns = [
+    path("activity", views.ActivityView.as_view()),
+    path("reports", views.ReportView.as_view()),
+    path("reports/insights", views.ReportInsightsView.as_view()),
+]
