@@ -3,6 +3,47 @@ info:
   title: StokSetia API
   version: 1.0.0
 paths:
+  /activity:
+    get:
+      operationId: getActivity
+      description: One day's visits, registrations and points, in total and per outlet.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Defaults to today.
+      - in: query
+        name: outletId
+        schema:
+          type: string
+          pattern: ^(all|[0-9a-fA-F-]{36})$
+        description: An outlet id or `all`. Defaults to a worker's outlet, or all
+          for an admin.
+      tags:
+      - activity
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Activity'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/login:
     post:
       operationId: login
@@ -217,6 +258,119 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /reports:
+    get:
+      operationId: getReport
+      description: The stock movement or customer visit report of a day, month or
+        year.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any day in the period. Defaults to today.
+      - in: query
+        name: outletId
+        schema:
+          type: string
+          pattern: ^(all|[0-9a-fA-F-]{36})$
+        description: An outlet id or `all`. Defaults to a worker's outlet, or all
+          for an admin.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - day
+          - month
+          - year
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: type
+        schema:
+          enum:
+          - stock
+          - visits
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - reports
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reports/insights:
+    get:
+      operationId: getReportInsights
+      description: Customer and staff figures, served apart so that they do not delay
+        the visit report.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any day in the period. Defaults to today.
+      - in: query
+        name: outletId
+        schema:
+          type: string
+          pattern: ^(all|[0-9a-fA-F-]{36})$
+        description: An outlet id or `all`. Defaults to a worker's outlet, or all
+          for an admin.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - day
+          - month
+          - year
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - reports
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportInsights'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /settings:
     get:
       operationId: getSettings
@@ -283,6 +437,91 @@ paths:
           description: ''
 components:
   schemas:
+    Activity:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        visitCount:
+          type: integer
+        spendSen:
+          type: integer
+        visitorCount:
+          type: integer
+          description: Distinct customers with a visit.
+        crossOutletVisitCount:
+          type: integer
+        registrationCount:
+          type: integer
+          description: Imported customers are excluded.
+        pointsEarned:
+          type: integer
+        pointsRedeemed:
+          type: integer
+        earnCount:
+          type: integer
+        earnCustomerCount:
+          type: integer
+        redeemCount:
+          type: integer
+        redeemCustomerCount:
+          type: integer
+        date:
+          type: string
+          format: date
+        outlets:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutletActivity'
+      required:
+      - crossOutletVisitCount
+      - date
+      - earnCount
+      - earnCustomerCount
+      - outlets
+      - pointsEarned
+      - pointsRedeemed
+      - redeemCount
+      - redeemCustomerCount
+      - registrationCount
+      - spendSen
+      - visitCount
+      - visitorCount
+    BestSeller:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        productId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/Category'
+        unit:
+          type: string
+        soldQuantity:
+          type: integer
+          description: Stock-out with the reason `sale`.
+      required:
+      - category
+      - name
+      - productId
+      - soldQuantity
+      - unit
+    Category:
+      enum:
+      - beer
+      - liquor
+      - frozen_food
+      - snacks
+      - drinks
+      type: string
     Error:
       type: object
       description: |-
@@ -351,6 +590,15 @@ components:
       required:
       - email
       - password
+    MovementReason:
+      enum:
+      - delivery
+      - sale
+      - damage
+      - transfer
+      - count
+      - other
+      type: string
     Outlet:
       type: object
       description: |-
@@ -373,6 +621,56 @@ components:
       - createdAt
       - id
       - name
+    OutletActivity:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        outletId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        visitCount:
+          type: integer
+        spendSen:
+          type: integer
+        visitorCount:
+          type: integer
+          description: Distinct customers with a visit.
+        crossOutletVisitCount:
+          type: integer
+        registrationCount:
+          type: integer
+          description: Imported customers are excluded.
+        pointsEarned:
+          type: integer
+        pointsRedeemed:
+          type: integer
+        earnCount:
+          type: integer
+        earnCustomerCount:
+          type: integer
+        redeemCount:
+          type: integer
+        redeemCustomerCount:
+          type: integer
+      required:
+      - crossOutletVisitCount
+      - earnCount
+      - earnCustomerCount
+      - name
+      - outletId
+      - pointsEarned
+      - pointsRedeemed
+      - redeemCount
+      - redeemCustomerCount
+      - registrationCount
+      - spendSen
+      - visitCount
+      - visitorCount
     OutletCreateRequest:
       type: object
       description: |-
@@ -432,6 +730,92 @@ components:
           type: integer
           maximum: 1000000
           minimum: 0
+    Report:
+      oneOf:
+      - $ref: '#/components/schemas/StockReport'
+      - $ref: '#/components/schemas/VisitReport'
+      discriminator:
+        propertyName: type
+        mapping:
+          stock: '#/components/schemas/StockReport'
+          visits: '#/components/schemas/VisitReport'
+    ReportCustomer:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        visitCount:
+          type: integer
+        spendSen:
+          type: integer
+        customerId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          nullable: true
+        phone:
+          type: string
+        lastVisitDate:
+          type: string
+          format: date
+          description: At any outlet, up to now.
+      required:
+      - customerId
+      - lastVisitDate
+      - name
+      - phone
+      - spendSen
+      - visitCount
+    ReportInsights:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        visitorCount:
+          type: integer
+        returningVisitorCount:
+          type: integer
+          description: Visitors with a visit in the period that was not their first
+            at the chain.
+        topCustomers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportCustomer'
+          description: The first 10 by spend in the period.
+        lapsedRegulars:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportCustomer'
+          description: As of today, the first 10 by spend of the customers with 3
+            or more visits in the last 365 days, and none at any outlet for 60 days.
+        pointsOutstanding:
+          type: integer
+          nullable: true
+          description: All customers' balances now, chain-wide. Null for a worker.
+        staff:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffReportRow'
+          nullable: true
+          description: Null for a worker.
+      required:
+      - lapsedRegulars
+      - pointsOutstanding
+      - returningVisitorCount
+      - staff
+      - topCustomers
+      - visitorCount
+    ReportPeriod:
+      enum:
+      - day
+      - month
+      - year
+      type: string
     Role:
       enum:
       - admin
@@ -499,6 +883,460 @@ components:
       - id
       - outletId
       - role
+    StaffReportRow:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        staffId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        redeemCount:
+          type: integer
+        pointsRedeemed:
+          type: integer
+        voidCount:
+          type: integer
+        voidedSpendSen:
+          type: integer
+        adjustmentCount:
+          type: integer
+        pointsAdjusted:
+          type: integer
+          description: Signed.
+        correctionCount:
+          type: integer
+        correctionQuantity:
+          type: integer
+          description: Signed.
+      required:
+      - adjustmentCount
+      - correctionCount
+      - correctionQuantity
+      - name
+      - pointsAdjusted
+      - pointsRedeemed
+      - redeemCount
+      - staffId
+      - voidCount
+      - voidedSpendSen
+    StockComparedRange:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        inQuantity:
+          type: integer
+        outQuantity:
+          type: integer
+        correctionQuantity:
+          type: integer
+          description: Signed.
+      required:
+      - correctionQuantity
+      - endDate
+      - inQuantity
+      - outQuantity
+      - startDate
+    StockComparison:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        isUnfinished:
+          type: boolean
+          description: If true, `current` and `previous` are cut to the same number
+            of days.
+        current:
+          $ref: '#/components/schemas/StockComparedRange'
+        previous:
+          $ref: '#/components/schemas/StockComparedRange'
+      required:
+      - current
+      - isUnfinished
+      - previous
+    StockOutReasonTotal:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        reason:
+          $ref: '#/components/schemas/MovementReason'
+        outQuantity:
+          type: integer
+      required:
+      - outQuantity
+      - reason
+    StockReport:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        period:
+          $ref: '#/components/schemas/ReportPeriod'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        type:
+          $ref: '#/components/schemas/StockReportType'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockReportRow'
+          description: 'By name: the products with stock or movements in the period.'
+        totals:
+          $ref: '#/components/schemas/StockReportTotals'
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockSeriesPoint'
+        comparison:
+          allOf:
+          - $ref: '#/components/schemas/StockComparison'
+          nullable: true
+          description: Null for a future period.
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockReportCategory'
+        outReasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockOutReasonTotal'
+          description: Largest first.
+        bestSellers:
+          type: array
+          items:
+            $ref: '#/components/schemas/BestSeller'
+          description: The first 10, largest first.
+      required:
+      - bestSellers
+      - categories
+      - comparison
+      - endDate
+      - outReasons
+      - period
+      - rows
+      - series
+      - startDate
+      - totals
+      - type
+    StockReportCategory:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        inQuantity:
+          type: integer
+        outQuantity:
+          type: integer
+        correctionQuantity:
+          type: integer
+          description: Signed.
+        openingQuantity:
+          type: integer
+        closingQuantity:
+          type: integer
+        category:
+          $ref: '#/components/schemas/Category'
+      required:
+      - category
+      - closingQuantity
+      - correctionQuantity
+      - inQuantity
+      - openingQuantity
+      - outQuantity
+    StockReportRow:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        productId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/Category'
+        unit:
+          type: string
+        inQuantity:
+          type: integer
+        outQuantity:
+          type: integer
+        correctionQuantity:
+          type: integer
+          description: Signed.
+        openingQuantity:
+          type: integer
+        closingQuantity:
+          type: integer
+      required:
+      - category
+      - closingQuantity
+      - correctionQuantity
+      - inQuantity
+      - name
+      - openingQuantity
+      - outQuantity
+      - productId
+      - unit
+    StockReportTotals:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        inQuantity:
+          type: integer
+        outQuantity:
+          type: integer
+        correctionQuantity:
+          type: integer
+          description: Signed.
+        openingQuantity:
+          type: integer
+        closingQuantity:
+          type: integer
+      required:
+      - closingQuantity
+      - correctionQuantity
+      - inQuantity
+      - openingQuantity
+      - outQuantity
+    StockReportType:
+      enum:
+      - stock
+      type: string
+    StockSeriesPoint:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        bucket:
+          type: integer
+          description: The local hour (0-23) in a day, day (1-31) in a month or month
+            (1-12) in a year.
+        inQuantity:
+          type: integer
+        outQuantity:
+          type: integer
+        correctionQuantity:
+          type: integer
+          description: Signed.
+      required:
+      - bucket
+      - correctionQuantity
+      - inQuantity
+      - outQuantity
+    VisitComparedRange:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        visitCount:
+          type: integer
+        spendSen:
+          type: integer
+      required:
+      - endDate
+      - spendSen
+      - startDate
+      - visitCount
+    VisitComparison:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        isUnfinished:
+          type: boolean
+          description: If true, `current` and `previous` are cut to the same number
+            of days.
+        current:
+          $ref: '#/components/schemas/VisitComparedRange'
+        previous:
+          $ref: '#/components/schemas/VisitComparedRange'
+      required:
+      - current
+      - isUnfinished
+      - previous
+    VisitReport:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        period:
+          $ref: '#/components/schemas/ReportPeriod'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        type:
+          $ref: '#/components/schemas/VisitReportType'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitReportRow'
+          description: By name. A deactivated outlet appears only if it has figures.
+        totals:
+          $ref: '#/components/schemas/VisitReportTotals'
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitSeriesPoint'
+        comparison:
+          allOf:
+          - $ref: '#/components/schemas/VisitComparison'
+          nullable: true
+          description: Null for a future period.
+        averageSpendSen:
+          type: integer
+          nullable: true
+          description: Per visit. Null without visits.
+      required:
+      - averageSpendSen
+      - comparison
+      - endDate
+      - period
+      - rows
+      - series
+      - startDate
+      - totals
+      - type
+    VisitReportRow:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        outletId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        visitCount:
+          type: integer
+        spendSen:
+          type: integer
+        visitorCount:
+          type: integer
+          description: Distinct customers with a visit.
+        crossOutletVisitCount:
+          type: integer
+        registrationCount:
+          type: integer
+          description: Imported customers are excluded.
+        pointsEarned:
+          type: integer
+        pointsRedeemed:
+          type: integer
+      required:
+      - crossOutletVisitCount
+      - name
+      - outletId
+      - pointsEarned
+      - pointsRedeemed
+      - registrationCount
+      - spendSen
+      - visitCount
+      - visitorCount
+    VisitReportTotals:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        visitCount:
+          type: integer
+        spendSen:
+          type: integer
+        visitorCount:
+          type: integer
+          description: Distinct customers with a visit.
+        crossOutletVisitCount:
+          type: integer
+        registrationCount:
+          type: integer
+          description: Imported customers are excluded.
+        pointsEarned:
+          type: integer
+        pointsRedeemed:
+          type: integer
+      required:
+      - crossOutletVisitCount
+      - pointsEarned
+      - pointsRedeemed
+      - registrationCount
+      - spendSen
+      - visitCount
+      - visitorCount
+    VisitReportType:
+      enum:
+      - visits
+      type: string
+    VisitSeriesPoint:
+      type: object
+      description: |-
+        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
+
+        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+      properties:
+        bucket:
+          type: integer
+          description: The local hour (0-23) in a day, day (1-31) in a month or month
+            (1-12) in a year.
+        visitCount:
+          type: integer
+        spendSen:
+          type: integer
+      required:
+      - bucket
+      - spendSen
+      - visitCount
   securitySchemes:
     knoxApiToken:
       type: http
