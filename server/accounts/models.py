@@ -1,3 +1,5 @@
+from typing import ClassVar
+
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
 from django.db.models.functions import Lower
@@ -7,9 +9,19 @@ from core.models import Record
 from outlets.models import Outlet
 
 
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
 class Role(models.TextChoices):
     ADMIN = "admin"
     WORKER = "worker"
+
+
+class StaffStatus(models.TextChoices):
+    INVITED = "invited"
+    ACTIVE = "active"
+    DISABLED = "disabled"
 
 
 class Staff(Record, AbstractBaseUser):
@@ -21,7 +33,7 @@ class Staff(Record, AbstractBaseUser):
     outlet = models.ForeignKey(Outlet, null=True, on_delete=models.PROTECT, related_name="staff")
     is_active = models.BooleanField(default=True)
 
-    objects = BaseUserManager()
+    objects: ClassVar[BaseUserManager["Staff"]] = BaseUserManager()
 
     USERNAME_FIELD = "email"
 
@@ -39,3 +51,31 @@ class Staff(Record, AbstractBaseUser):
     @property
     def is_admin(self) -> bool:
         return self.role == Role.ADMIN
+
+    @property
+    def status(self) -> StaffStatus:
+        if not self.is_active:
+            return StaffStatus.DISABLED
+        return StaffStatus.ACTIVE if self.has_usable_password() else StaffStatus.INVITED
+
+
+class PasswordCode(models.Model):
+    """The SHA-256 digest of the one-time code in an invitation or password-reset link."""
+
+    digest = models.CharField(primary_key=True, max_length=64)
+    staff = models.ForeignKey(Staff, on_delete=models.CASCADE, related_name="password_codes")
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Password code of {self.staff_id}"
+
+
+class ThrottleCounter(models.Model):
+    """Attempts in one fixed window. `key` is a keyed hash of an e-mail or IP address."""
+
+    key = models.CharField(primary_key=True, max_length=64)
+    attempt_count = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"{self.attempt_count} attempts until {self.expires_at}"

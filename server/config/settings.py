@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from pathlib import Path
+from urllib.parse import urlsplit
 
 import environ
 
@@ -15,7 +16,29 @@ PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 CORS_ALLOWED_ORIGINS = env.list("CORS_ALLOWED_ORIGINS", default=[])
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
-CORS_EXPOSE_HEADERS = ["date", "content-disposition"]
+CORS_EXPOSE_HEADERS = ["date", "content-disposition", "staff-access", "x-request-id"]
+
+# An https PUBLIC_URL implies a TLS proxy. An http one is for development and local benchmarks.
+IS_HTTPS = urlsplit(PUBLIC_URL).scheme == "https"
+NUM_PROXIES = env.int("NUM_PROXIES", default=1 if IS_HTTPS else 0)
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if NUM_PROXIES else None
+SECURE_SSL_REDIRECT = IS_HTTPS
+# A load balancer probes each server directly, without TLS.
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+# The URL of the set-password page contains a one-time code.
+SECURE_REFERRER_POLICY = "no-referrer"
+CSRF_COOKIE_SECURE = True
+
+# Defines EMAIL_BACKEND, EMAIL_HOST, EMAIL_PORT, the credentials and the TLS mode.
+globals().update(env.email("EMAIL_URL"))
+DEFAULT_FROM_EMAIL = env.str(
+    "EMAIL_FROM", default=f"StokSetia <no-reply@{urlsplit(PUBLIC_URL).hostname}>"
+)
+# Below the app's 15 s request timeout, so that the admin still receives the invitation link.
+EMAIL_TIMEOUT = 5
 
 DATABASES = {
     "default": {
@@ -27,7 +50,11 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=8),
     "timeout": 5,
+    # The pool's reconnect delay doubles until this timeout. With the default of 300 s, requests
+    # would fail for minutes after a long outage had ended.
+    "reconnect_timeout": 5,
 }
+DATABASES["default"]["OPTIONS"].setdefault("connect_timeout", 5)
 
 INSTALLED_APPS = [
     "django.contrib.auth",
@@ -49,11 +76,33 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "core.request_logging.RequestLoggingMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "corsheaders.middleware.CorsMiddleware",
     "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "accounts.middleware.StaffAccessMiddleware",
 ]
+
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"redacting": {"()": "core.request_logging.RedactingFormatter"}},
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["stderr"], "level": "WARNING"},
+    "loggers": {
+        "core.request_logging": {"level": "INFO"},
+        "django": {"handlers": [], "level": "INFO"},
+        # Below these levels, both repeat the request log with the raw URL.
+        "django.request": {"level": "ERROR"},
+        "django.server": {"handlers": [], "level": "CRITICAL"},
+        "gunicorn.error": {"handlers": [], "propagate": True},
+    },
+}
 
 ROOT_URLCONF = "config.urls"
 WSGI_APPLICATION = "config.wsgi.application"
@@ -85,13 +134,14 @@ REST_KNOX = {
 }
 
 REST_FRAMEWORK = {
-    "DEFAULT_AUTHENTICATION_CLASSES": ["knox.auth.TokenAuthentication"],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["drf_orjson_renderer.renderers.ORJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.exception_handler.handle_exception",
     "COERCE_DECIMAL_TO_STRING": False,
+    "NUM_PROXIES": NUM_PROXIES,
     "URL_FORMAT_OVERRIDE": None,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }
@@ -103,10 +153,12 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "GET_LIB_DOC_EXCLUDES": "config.schema.list_undocumented_classes",
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "core.errors.ErrorCode",
         "Role": "accounts.models.Role",
+        "StaffStatus": "accounts.models.StaffStatus",
         "Category": "stock.models.Category",
         "MovementType": "stock.models.MovementType",
         "MovementReason": "stock.models.MovementReason",

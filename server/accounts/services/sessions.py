@@ -1,28 +1,16 @@
 from django.contrib.auth.hashers import make_password
-from django.contrib.auth.password_validation import validate_password
 from knox.models import AuthToken
 from rest_framework import status
 
-from accounts.models import Role, Staff
+from accounts.models import Staff, normalize_email
+from accounts.throttling import PASSWORD_THROTTLE
 from core.errors import ApiError, ErrorCode
 
 
-def normalize_email(email: str) -> str:
-    return email.strip().lower()
-
-
-def create_admin(*, email: str, display_name: str, password: str) -> Staff:
-    """Create an admin, or raise Django's ValidationError."""
-    staff = Staff(email=normalize_email(email), display_name=display_name.strip(), role=Role.ADMIN)
-    validate_password(password, staff)
-    staff.set_password(password)
-    staff.full_clean(exclude=["outlet"])
-    staff.save()
-    return staff
-
-
-def authenticate_staff(*, email: str, password: str) -> Staff:
-    staff = Staff.objects.filter(email=normalize_email(email)).first()
+def authenticate_staff(*, email: str, password: str, client_address: str) -> Staff:
+    email = normalize_email(email)
+    PASSWORD_THROTTLE.count_attempt(email=email, client_address=client_address)
+    staff = Staff.objects.filter(email=email).first()
     if staff is None:
         # Hash anyway, so that the response time does not reveal whether the account exists.
         make_password(password)
@@ -32,6 +20,7 @@ def authenticate_staff(*, email: str, password: str) -> Staff:
             "The e-mail or password is incorrect.",
             status_code=status.HTTP_401_UNAUTHORIZED,
         )
+    PASSWORD_THROTTLE.record_success(email=email, client_address=client_address)
     if not staff.is_active:
         raise ApiError(
             ErrorCode.ACCOUNT_NOT_SET_UP,
@@ -44,3 +33,7 @@ def authenticate_staff(*, email: str, password: str) -> Staff:
 def create_token(*, staff: Staff) -> str:
     _, token = AuthToken.objects.create(staff)
     return str(token)
+
+
+def revoke_tokens(*, staff: Staff, except_digest: str | None = None) -> None:
+    AuthToken.objects.filter(user=staff).exclude(digest=except_digest).delete()

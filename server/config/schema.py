@@ -1,0 +1,9 @@
+from drf_spectacular.plumbing import get_lib_doc_excludes
+
+from core.serializers import ApiSerializer
+from core.views import PublicView
+
+
+def list_undocumented_classes() -> list[type]:
+    """Return the base classes whose docstrings must not become OpenAPI descriptions."""
+    return [*get_lib_doc_excludes(), ApiSerializer, PublicView]
