@@ -24,7 +24,7 @@ paths:
       tags:
       - activity
       security:
-      - knoxApiToken: []
+      - bearerAuth: []
       responses:
         '200':
           content:
@@ -47,7 +47,6 @@ paths:
   /auth/login:
     post:
       operationId: login
-      description: Base of the few views that need no token.
       tags:
       - auth
       requestBody:
@@ -83,7 +82,7 @@ paths:
       tags:
       - auth
       security:
-      - knoxApiToken: []
+      - bearerAuth: []
       responses:
         '204':
           description: No response body
@@ -105,7 +104,7 @@ paths:
       tags:
       - auth
       security:
-      - knoxApiToken: []
+      - bearerAuth: []
       responses:
         '200':
           content:
@@ -113,6 +112,65 @@ paths:
               schema:
                 $ref: '#/components/schemas/StaffProfile'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/password:
+    post:
+      operationId: changePassword
+      description: Changes the caller's password and revokes their other tokens.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      description: E-mails a link that lasts one hour. The response is the same for
+        an unknown address.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -154,7 +212,7 @@ paths:
       tags:
       - outlets
       security:
-      - knoxApiToken: []
+      - bearerAuth: []
       responses:
         '200':
           content:
@@ -193,7 +251,7 @@ paths:
               $ref: '#/components/schemas/OutletCreateRequest'
         required: true
       security:
-      - knoxApiToken: []
+      - bearerAuth: []
       responses:
         '201':
           content:
@@ -238,7 +296,7 @@ paths:
             schema:
               $ref: '#/components/schemas/PatchedOutletUpdateRequest'
       security:
-      - knoxApiToken: []
+      - bearerAuth: []
       responses:
         '200':
           content:
@@ -299,7 +357,7 @@ paths:
       tags:
       - reports
       security:
-      - knoxApiToken: []
+      - bearerAuth: []
       responses:
         '200':
           content:
@@ -351,7 +409,7 @@ paths:
       tags:
       - reports
       security:
-      - knoxApiToken: []
+      - bearerAuth: []
       responses:
         '200':
           content:
@@ -377,7 +435,7 @@ paths:
       tags:
       - settings
       security:
-      - knoxApiToken: []
+      - bearerAuth: []
       responses:
         '200':
           content:
@@ -415,7 +473,7 @@ paths:
             schema:
               $ref: '#/components/schemas/PatchedSettingsUpdateRequest'
       security:
-      - knoxApiToken: []
+      - bearerAuth: []
       responses:
         '200':
           content:
@@ -435,14 +493,147 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /staff:
+    get:
+      operationId: listStaff
+      tags:
+      - staff
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMemberPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: inviteStaff
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitedStaffMember'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /staff/{staffId}:
+    patch:
+      operationId: updateStaff
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: staffId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStaffUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMember'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /staff/{staffId}/invitation:
+    post:
+      operationId: resendInvitation
+      description: Replaces earlier links. For an active staff member it serves as
+        a password reset.
+      parameters:
+      - in: path
+        name: staffId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invitation'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
 components:
   schemas:
     Activity:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         visitCount:
           type: integer
@@ -491,10 +682,6 @@ components:
       - visitorCount
     BestSeller:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         productId:
           type: string
@@ -524,10 +711,6 @@ components:
       type: string
     Error:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         code:
           $ref: '#/components/schemas/ErrorCode'
@@ -572,12 +755,59 @@ components:
       - server_error
       - service_unavailable
       type: string
+    Invitation:
+      type: object
+      properties:
+        inviteUrl:
+          type: string
+          format: uri
+          description: Valid once, for 72 hours.
+        emailSent:
+          type: boolean
+          description: If false, share `inviteUrl` another way.
+      required:
+      - emailSent
+      - inviteUrl
+    InvitedStaffMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        outletId:
+          type: string
+          format: uuid
+          nullable: true
+        active:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/StaffStatus'
+        inviteUrl:
+          type: string
+          format: uri
+          description: Valid once, for 72 hours.
+        emailSent:
+          type: boolean
+          description: If false, share `inviteUrl` another way.
+      required:
+      - active
+      - displayName
+      - email
+      - emailSent
+      - id
+      - inviteUrl
+      - outletId
+      - role
+      - status
     LoginRequest:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         email:
           type: string
@@ -601,10 +831,6 @@ components:
       type: string
     Outlet:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         id:
           type: string
@@ -623,10 +849,6 @@ components:
       - name
     OutletActivity:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         outletId:
           type: string
@@ -673,10 +895,6 @@ components:
       - visitorCount
     OutletCreateRequest:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         name:
           type: string
@@ -686,10 +904,6 @@ components:
       - name
     OutletPage:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         results:
           type: array
@@ -701,12 +915,35 @@ components:
       required:
       - next
       - results
+    PasswordChangeRequest:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          description: 'Error code: `password_incorrect`.'
+          maxLength: 1024
+        newPassword:
+          type: string
+          minLength: 1
+          description: 'Error codes: `password_too_short` (under 8 characters), `password_too_similar`,
+            `password_too_common`, `password_entirely_numeric`.'
+          maxLength: 1024
+      required:
+      - currentPassword
+      - newPassword
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     PatchedOutletUpdateRequest:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         name:
           type: string
@@ -716,10 +953,6 @@ components:
           type: boolean
     PatchedSettingsUpdateRequest:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         pointsPerRinggit:
           type: number
@@ -730,6 +963,27 @@ components:
           type: integer
           maximum: 1000000
           minimum: 0
+    PatchedStaffUpdateRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        role:
+          $ref: '#/components/schemas/Role'
+        outletId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Required for a worker.
+        active:
+          type: boolean
     Report:
       oneOf:
       - $ref: '#/components/schemas/StockReport'
@@ -741,10 +995,6 @@ components:
           visits: '#/components/schemas/VisitReport'
     ReportCustomer:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         visitCount:
           type: integer
@@ -771,10 +1021,6 @@ components:
       - visitCount
     ReportInsights:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         visitorCount:
           type: integer
@@ -823,10 +1069,6 @@ components:
       type: string
     Session:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         token:
           type: string
@@ -837,10 +1079,6 @@ components:
       - token
     Settings:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         pointsPerRinggit:
           type: number
@@ -853,12 +1091,73 @@ components:
       - defaultLowThreshold
       - pointsPerRinggit
       - timezone
+    StaffCreateRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        role:
+          $ref: '#/components/schemas/Role'
+        outletId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Required for a worker.
+      required:
+      - displayName
+      - email
+      - role
+    StaffMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        outletId:
+          type: string
+          format: uuid
+          nullable: true
+        active:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/StaffStatus'
+      required:
+      - active
+      - displayName
+      - email
+      - id
+      - outletId
+      - role
+      - status
+    StaffMemberPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffMember'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     StaffProfile:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         id:
           type: string
@@ -885,10 +1184,6 @@ components:
       - role
     StaffReportRow:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         staffId:
           type: string
@@ -924,12 +1219,14 @@ components:
       - staffId
       - voidCount
       - voidedSpendSen
+    StaffStatus:
+      enum:
+      - invited
+      - active
+      - disabled
+      type: string
     StockComparedRange:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         startDate:
           type: string
@@ -952,10 +1249,6 @@ components:
       - startDate
     StockComparison:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         isUnfinished:
           type: boolean
@@ -971,10 +1264,6 @@ components:
       - previous
     StockOutReasonTotal:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         reason:
           $ref: '#/components/schemas/MovementReason'
@@ -985,10 +1274,6 @@ components:
       - reason
     StockReport:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         period:
           $ref: '#/components/schemas/ReportPeriod'
@@ -1044,10 +1329,6 @@ components:
       - type
     StockReportCategory:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         inQuantity:
           type: integer
@@ -1071,10 +1352,6 @@ components:
       - outQuantity
     StockReportRow:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         productId:
           type: string
@@ -1108,10 +1385,6 @@ components:
       - unit
     StockReportTotals:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         inQuantity:
           type: integer
@@ -1136,10 +1409,6 @@ components:
       type: string
     StockSeriesPoint:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         bucket:
           type: integer
@@ -1159,10 +1428,6 @@ components:
       - outQuantity
     VisitComparedRange:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         startDate:
           type: string
@@ -1181,10 +1446,6 @@ components:
       - visitCount
     VisitComparison:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         isUnfinished:
           type: boolean
@@ -1200,10 +1461,6 @@ components:
       - previous
     VisitReport:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         period:
           $ref: '#/components/schemas/ReportPeriod'
@@ -1247,10 +1504,6 @@ components:
       - type
     VisitReportRow:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         outletId:
           type: string
@@ -1285,10 +1538,6 @@ components:
       - visitorCount
     VisitReportTotals:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         visitCount:
           type: integer
@@ -1320,10 +1569,6 @@ components:
       type: string
     VisitSeriesPoint:
       type: object
-      description: |-
-        Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
-
-        Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
       properties:
         bucket:
           type: integer
@@ -1338,6 +1583,8 @@ components:
       - spendSen
       - visitCount
   securitySchemes:
-    knoxApiToken:
+    bearerAuth:
       type: http
       scheme: bearer
+      description: 'The token from `POST /auth/login`. Every response to an authenticated
+        request has the header `Staff-Access: <role>;<outletId or empty>`.'
