@@ -5,6 +5,7 @@ from pathlib import Path
 from urllib.parse import urlsplit
 
 import environ
+import orjson
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 env = environ.Env()
@@ -138,6 +139,7 @@ REST_FRAMEWORK = {
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["drf_orjson_renderer.renderers.ORJSONRenderer"],
+    "ORJSON_RENDERER_OPTIONS": [orjson.OPT_UTC_Z],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.exception_handler.handle_exception",
     "COERCE_DECIMAL_TO_STRING": False,
@@ -162,6 +164,7 @@ SPECTACULAR_SETTINGS = {
         "Category": "stock.models.Category",
         "MovementType": "stock.models.MovementType",
         "MovementReason": "stock.models.MovementReason",
+        "TransferStatus": "transfers.models.TransferStatus",
         "PointsEntryType": "customers.models.PointsEntryType",
         "ReportPeriod": "reports.periods.PeriodUnit",
     },

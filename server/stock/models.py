@@ -35,6 +35,18 @@ class MovementReason(models.TextChoices):
     OTHER = "other"
 
 
+REASONS_BY_TYPE = {
+    MovementType.IN: (MovementReason.DELIVERY, MovementReason.TRANSFER, MovementReason.OTHER),
+    MovementType.OUT: (
+        MovementReason.SALE,
+        MovementReason.DAMAGE,
+        MovementReason.TRANSFER,
+        MovementReason.OTHER,
+    ),
+    MovementType.CORRECTION: (MovementReason.COUNT,),
+}
+
+
 class Product(Record):
     """What all outlets share about an article."""
 
@@ -97,6 +109,10 @@ class StockMovement(OccurredRecord):
     reversal_of = models.OneToOneField(
         "self", null=True, on_delete=models.PROTECT, related_name="reversal"
     )
+    # Not a foreign key: the transfers app depends on this one.
+    transfer_id = models.UUIDField(null=True)
+    # True on a correction that cancels a late movement which a count had already included.
+    is_late_offset = models.BooleanField(default=False, db_default=False)
 
     class Meta:
         triggers = [build_append_only_trigger()]
@@ -109,11 +125,24 @@ class StockMovement(OccurredRecord):
                 fields=["outlet", "local_date"],
                 include=["item", "type", "reason", "quantity_delta"],
                 name="movement_outlet_date",
-            )
+            ),
+            models.Index(fields=["item", "occurred_at"], name="movement_item_time"),
         ]
 
     def __str__(self) -> str:
         return str(self.id)
+
+    @property
+    def quantity(self) -> int:
+        return abs(self.quantity_delta)
+
+    @property
+    def is_reversible_kind(self) -> bool:
+        return (
+            self.type != MovementType.CORRECTION
+            and self.reversal_of_id is None
+            and self.transfer_id is None
+        )
 
 
 class StockCount(OccurredRecord):

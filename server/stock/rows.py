@@ -1,0 +1,123 @@
+"""JSON rows of items and products.
+
+These lists come whole, so they are built from `values_list`: a serializer per row is many times
+slower. Tests compare the rows with the serializers that describe them in the schema.
+"""
+
+from collections import defaultdict
+from typing import Any
+from uuid import UUID
+
+from django.db.models import QuerySet, TextField
+from django.db.models.functions import Cast, Lower
+
+from stock.models import Item, Product
+from stock.photo_paths import get_photo_urls
+
+Row = dict[str, Any]
+
+
+def build_item_rows(items: QuerySet[Item]) -> list[Row]:
+    values = items.values_list(
+        _cast_to_text("id"),
+        _cast_to_text("outlet_id"),
+        _cast_to_text("product_id"),
+        "product__name",
+        "product__category",
+        "product__unit",
+        "product__barcode",
+        "product__pack_size",
+        _cast_to_text("product__photo_id"),
+        "quantity",
+        "low_threshold",
+        "archived_at",
+        "last_counted_at",
+        "updated_at",
+    )
+    return [
+        {
+            "id": item_id,
+            "outletId": outlet_id,
+            "productId": product_id,
+            "name": name,
+            "category": category,
+            "unit": unit,
+            "barcode": barcode,
+            "packSize": pack_size,
+            **get_photo_urls(photo_id),
+            "quantity": quantity,
+            "lowThreshold": low_threshold,
+            "archived": archived_at is not None,
+            "lastCountedAt": last_counted_at,
+            "updatedAt": updated_at,
+        }
+        for (
+            item_id,
+            outlet_id,
+            product_id,
+            name,
+            category,
+            unit,
+            barcode,
+            pack_size,
+            photo_id,
+            quantity,
+            low_threshold,
+            archived_at,
+            last_counted_at,
+            updated_at,
+        ) in values
+    ]
+
+
+def build_item_row(item_id: UUID) -> Row:
+    return build_item_rows(Item.objects.filter(id=item_id))[0]
+
+
+def build_product_rows(*, with_quantities: bool) -> list[Row]:
+    stock_rows = _group_stock_rows_by_product() if with_quantities else defaultdict(list)
+    values = Product.objects.order_by(Lower("name")).values_list(
+        _cast_to_text("id"), "name", "category", "unit", "barcode", "pack_size", "photo_id"
+    )
+    return [
+        {
+            "id": product_id,
+            "name": name,
+            "category": category,
+            "unit": unit,
+            "barcode": barcode,
+            "packSize": pack_size,
+            **get_photo_urls(photo_id),
+            "totalQuantity": (
+                sum(row["quantity"] for row in stock_rows[product_id]) if with_quantities else None
+            ),
+            "outlets": stock_rows[product_id],
+        }
+        for product_id, name, category, unit, barcode, pack_size, photo_id in values
+    ]
+
+
+def _group_stock_rows_by_product() -> defaultdict[str, list[Row]]:
+    values = Item.objects.filter(archived_at=None, outlet__deactivated_at=None).values_list(
+        _cast_to_text("product_id"),
+        _cast_to_text("id"),
+        _cast_to_text("outlet_id"),
+        "quantity",
+        "low_threshold",
+    )
+    rows = defaultdict(list)
+    for product_id, item_id, outlet_id, quantity, low_threshold in values:
+        rows[product_id].append(
+            {
+                "itemId": item_id,
+                "outletId": outlet_id,
+                "quantity": quantity,
+                "lowThreshold": low_threshold,
+            }
+        )
+    return rows
+
+
+def _cast_to_text(uuid_field: str) -> Cast:
+    # Constructing UUID objects would be the largest cost of a long list.
+    return Cast(uuid_field, TextField())
