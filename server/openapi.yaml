@@ -206,6 +206,347 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /items:
+    get:
+      operationId: listItems
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+          default: false
+        description: If true, lists the archived items instead of the others.
+      - in: query
+        name: outletId
+        schema:
+          type: string
+          pattern: ^(all|[0-9a-fA-F-]{36})$
+        description: An outlet id or `all`. Defaults to a worker's outlet, or all
+          for an admin.
+      tags:
+      - items
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ItemPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: createItem
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      tags:
+      - items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Item'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /items/{itemId}:
+    get:
+      operationId: getItem
+      parameters:
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - items
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Item'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: updateItem
+      description: A worker may send only `barcode`, for a product that has none.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedItemUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Item'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /items/{itemId}/movements:
+    get:
+      operationId: listMovements
+      description: The item's history, most recently committed first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - items
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MovementPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: createMovement
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MovementCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MovementResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /items/{itemId}/photo:
+    post:
+      operationId: uploadItemPhoto
+      description: Sets the photo of the item's product. Only an admin may replace
+        one.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - items
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /movements/{movementId}/reversal:
+    post:
+      operationId: reverseMovement
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: movementId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - movements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MovementReversalRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MovementResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /outlets:
     get:
       operationId: listOutlets
@@ -303,6 +644,109 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Outlet'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /photos/{photoId}.jpg:
+    get:
+      operationId: getPhoto
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /products:
+    get:
+      operationId: listProducts
+      parameters:
+      - in: query
+        name: withQuantities
+        schema:
+          type: boolean
+          default: true
+        description: If false, `outlets` is empty, as it always is for a worker.
+      tags:
+      - products
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reorder-list:
+    get:
+      operationId: getReorderList
+      description: One outlet's low items and those with under 7 days left, most urgent
+        first.
+      parameters:
+      - in: query
+        name: outletId
+        schema:
+          type: string
+          pattern: ^(all|[0-9a-fA-F-]{36})$
+        description: An outlet id or `all`. Defaults to a worker's outlet, or all
+          for an admin.
+      tags:
+      - reorder-list
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReorderLinePage'
           description: ''
         4XX:
           content:
@@ -630,6 +1074,254 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /thumbnails/{photoId}.jpg:
+    get:
+      operationId: getThumbnail
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thumbnails
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers:
+    get:
+      operationId: listTransfers
+      description: The outlet's incoming and outgoing transfers, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: outletId
+        schema:
+          type: string
+          pattern: ^(all|[0-9a-fA-F-]{36})$
+        description: An outlet id or `all`. Defaults to a worker's outlet, or all
+          for an admin.
+      - in: query
+        name: status
+        schema:
+          enum:
+          - sent
+          - received
+          - cancelled
+          type: string
+          minLength: 1
+      tags:
+      - transfers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransferPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: sendTransfer
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      tags:
+      - transfers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers/{transferId}:
+    get:
+      operationId: getTransfer
+      parameters:
+      - in: path
+        name: transferId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transfers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers/{transferId}/cancel:
+    post:
+      operationId: cancelTransfer
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: transferId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transfers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers/{transferId}/receive:
+    post:
+      operationId: receiveTransfer
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: transferId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transfers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferReceiptRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
 components:
   schemas:
     Activity:
@@ -806,6 +1498,127 @@ components:
       - outletId
       - role
       - status
+    Item:
+      type: object
+      properties:
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/Category'
+        unit:
+          type: string
+        barcode:
+          type: string
+          nullable: true
+          description: A UPC-A code is stored as EAN-13, with a leading zero.
+        packSize:
+          type: integer
+          nullable: true
+        photoUrl:
+          type: string
+          nullable: true
+          description: A path on this server, which needs the token.
+        thumbnailUrl:
+          type: string
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        outletId:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        quantity:
+          type: integer
+        lowThreshold:
+          type: integer
+        archived:
+          type: boolean
+        lastCountedAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - archived
+      - barcode
+      - category
+      - id
+      - lastCountedAt
+      - lowThreshold
+      - name
+      - outletId
+      - packSize
+      - photoUrl
+      - productId
+      - quantity
+      - thumbnailUrl
+      - unit
+      - updatedAt
+    ItemCreateRequest:
+      type: object
+      description: A matching product keeps its own spelling, and any barcode or pack
+        size that it has.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        category:
+          $ref: '#/components/schemas/Category'
+        unit:
+          type: string
+          minLength: 1
+          maxLength: 20
+        barcode:
+          type: string
+          nullable: true
+          maxLength: 64
+        packSize:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        outletId:
+          type: string
+          format: uuid
+        openingQuantity:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        lowThreshold:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        occurredAt:
+          type: string
+          format: date-time
+      required:
+      - category
+      - name
+      - openingQuantity
+      - outletId
+      - unit
+    ItemPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Item'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     LoginRequest:
       type: object
       properties:
@@ -820,6 +1633,128 @@ components:
       required:
       - email
       - password
+    Movement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+        outletId:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/MovementType'
+        reason:
+          $ref: '#/components/schemas/MovementReason'
+        quantity:
+          type: integer
+          description: Positive; `quantityDelta` has the sign.
+        quantityDelta:
+          type: integer
+        resultingQty:
+          type: integer
+        note:
+          type: string
+          nullable: true
+        staffId:
+          type: string
+          format: uuid
+        staffName:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        reversalOfId:
+          type: string
+          format: uuid
+          nullable: true
+        transferId:
+          type: string
+          format: uuid
+          nullable: true
+          description: If set, `note` is the name of the transfer's other outlet.
+        reversed:
+          type: boolean
+        reversible:
+          type: boolean
+          description: False for corrections, reversals and transfers. Independent
+            of `reversed`.
+        lateOffset:
+          type: boolean
+          description: This correction cancels a late movement that a count had already
+            included.
+      required:
+      - createdAt
+      - id
+      - itemId
+      - lateOffset
+      - localDate
+      - note
+      - occurredAt
+      - outletId
+      - quantity
+      - quantityDelta
+      - reason
+      - resultingQty
+      - reversalOfId
+      - reversed
+      - reversible
+      - staffId
+      - staffName
+      - transferId
+      - type
+    MovementCreateRequest:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/MovementType'
+        reason:
+          allOf:
+          - $ref: '#/components/schemas/MovementReason'
+          description: 'in: delivery, transfer, other; out: sale, damage, transfer,
+            other; correction: count'
+        quantity:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          description: Required for in and out.
+        countedQuantity:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          description: Required for a correction.
+        note:
+          type: string
+          nullable: true
+          maxLength: 500
+        occurredAt:
+          type: string
+          format: date-time
+      required:
+      - reason
+      - type
+    MovementPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Movement'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     MovementReason:
       enum:
       - delivery
@@ -828,6 +1763,32 @@ components:
       - transfer
       - count
       - other
+      type: string
+    MovementResult:
+      type: object
+      properties:
+        item:
+          $ref: '#/components/schemas/Item'
+        movement:
+          allOf:
+          - $ref: '#/components/schemas/Movement'
+          nullable: true
+          description: Null for a count that matches.
+      required:
+      - item
+      - movement
+    MovementReversalRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          nullable: true
+          maxLength: 500
+    MovementType:
+      enum:
+      - in
+      - out
+      - correction
       type: string
     Outlet:
       type: object
@@ -942,6 +1903,36 @@ components:
           maxLength: 254
       required:
       - email
+    PatchedItemUpdateRequest:
+      type: object
+      description: '`lowThreshold` and `archived` belong to the item; the other fields
+        change every outlet.'
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        category:
+          $ref: '#/components/schemas/Category'
+        unit:
+          type: string
+          minLength: 1
+          maxLength: 20
+        barcode:
+          type: string
+          nullable: true
+          maxLength: 64
+        packSize:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+        lowThreshold:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        archived:
+          type: boolean
     PatchedOutletUpdateRequest:
       type: object
       properties:
@@ -984,6 +1975,161 @@ components:
           description: Required for a worker.
         active:
           type: boolean
+    Photo:
+      type: object
+      properties:
+        photoUrl:
+          type: string
+        thumbnailUrl:
+          type: string
+      required:
+      - photoUrl
+      - thumbnailUrl
+    PhotoUploadRequest:
+      type: object
+      properties:
+        photo:
+          type: string
+          format: binary
+      required:
+      - photo
+    Product:
+      type: object
+      properties:
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/Category'
+        unit:
+          type: string
+        barcode:
+          type: string
+          nullable: true
+          description: A UPC-A code is stored as EAN-13, with a leading zero.
+        packSize:
+          type: integer
+          nullable: true
+        photoUrl:
+          type: string
+          nullable: true
+          description: A path on this server, which needs the token.
+        thumbnailUrl:
+          type: string
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        totalQuantity:
+          type: integer
+          nullable: true
+          description: Null for a worker, or with `withQuantities=false`.
+        outlets:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProductStock'
+          description: Excludes archived items and deactivated outlets.
+      required:
+      - barcode
+      - category
+      - id
+      - name
+      - outlets
+      - packSize
+      - photoUrl
+      - thumbnailUrl
+      - totalQuantity
+      - unit
+    ProductPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ProductStock:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        outletId:
+          type: string
+          format: uuid
+        quantity:
+          type: integer
+        lowThreshold:
+          type: integer
+      required:
+      - itemId
+      - lowThreshold
+      - outletId
+      - quantity
+    ReorderLine:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/Category'
+        unit:
+          type: string
+        packSize:
+          type: integer
+          nullable: true
+        quantity:
+          type: integer
+        lowThreshold:
+          type: integer
+        low:
+          type: boolean
+        soldQuantity:
+          type: integer
+          description: Units sold in the last 28 days.
+        daysLeft:
+          type: integer
+          nullable: true
+          description: Rounded down. Null if `soldQuantity` is 0.
+        suggestedQuantity:
+          type: integer
+          description: In units; a multiple of `packSize`.
+        suggestedPackCount:
+          type: integer
+          nullable: true
+      required:
+      - category
+      - daysLeft
+      - itemId
+      - low
+      - lowThreshold
+      - name
+      - packSize
+      - quantity
+      - soldQuantity
+      - suggestedPackCount
+      - suggestedQuantity
+      - unit
+    ReorderLinePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReorderLine'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Report:
       oneOf:
       - $ref: '#/components/schemas/StockReport'
@@ -1426,6 +2572,172 @@ components:
       - correctionQuantity
       - inQuantity
       - outQuantity
+    Transfer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/TransferStatus'
+        fromOutletId:
+          type: string
+          format: uuid
+        fromOutletName:
+          type: string
+        toOutletId:
+          type: string
+          format: uuid
+        toOutletName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        sentByName:
+          type: string
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the transfer was received or cancelled.
+        closedByName:
+          type: string
+          nullable: true
+        missingQuantity:
+          type: integer
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/TransferLine'
+      required:
+      - closedAt
+      - closedByName
+      - createdAt
+      - fromOutletId
+      - fromOutletName
+      - id
+      - lines
+      - missingQuantity
+      - sentByName
+      - status
+      - toOutletId
+      - toOutletName
+    TransferCreateRequest:
+      type: object
+      properties:
+        fromOutletId:
+          type: string
+          format: uuid
+        toOutletId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/TransferLineCreateRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - fromOutletId
+      - lines
+      - toOutletId
+    TransferLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+          description: The item at the sending outlet.
+        productId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/Category'
+        unit:
+          type: string
+        packSize:
+          type: integer
+          nullable: true
+        quantity:
+          type: integer
+        receivedQuantity:
+          type: integer
+          nullable: true
+        missingQuantity:
+          type: integer
+          description: 0 unless the transfer is received.
+      required:
+      - category
+      - id
+      - itemId
+      - missingQuantity
+      - name
+      - packSize
+      - productId
+      - quantity
+      - receivedQuantity
+      - unit
+    TransferLineCreateRequest:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        quantity:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+      required:
+      - itemId
+      - quantity
+    TransferLineReceiptRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        receivedQuantity:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+      required:
+      - id
+      - receivedQuantity
+    TransferPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transfer'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    TransferReceiptRequest:
+      type: object
+      properties:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/TransferLineReceiptRequest'
+          description: Every line of the transfer, once.
+          maxItems: 500
+      required:
+      - lines
+    TransferStatus:
+      enum:
+      - sent
+      - received
+      - cancelled
+      type: string
     VisitComparedRange:
       type: object
       properties:
