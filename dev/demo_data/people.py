@@ -8,7 +8,9 @@ MALAY_GIVEN_NAMES = (
     "Nurul Huda, Siti Aminah, Amirul, Hafiz, Farah, Syafiq, Izzati, Azman, Nadia, Khairul, "
     "Liyana, Danial, Zulaikha, Faizal, Aina, Irfan"
 )
-MALAY_FATHER_NAMES = "Ismail, Abdullah, Yusof, Hassan, Osman, Zainal, Ibrahim, Razali, Hamid, Salleh"
+MALAY_FATHER_NAMES = (
+    "Ismail, Abdullah, Yusof, Hassan, Osman, Zainal, Ibrahim, Razali, Hamid, Salleh"
+)
 CHINESE_SURNAMES = "Tan, Lim, Lee, Wong, Ng, Chong, Ong, Goh, Teoh, Yap, Chan, Khoo"
 CHINESE_GIVEN_NAMES = (
     "Wei Ming, Siew Lan, Kah Wai, Hui Min, Jun Hao, Xin Yi, Chee Keong, Pei Shan, Kok Leong, "

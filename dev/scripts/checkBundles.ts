@@ -17,7 +17,15 @@ function exportBundles(): void {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync(
     'npx',
-    ['expo', 'export', ...platformArgs, ...bytecodeArgs, '--source-maps', '--output-dir', BUNDLE_DIRECTORY],
+    [
+      'expo',
+      'export',
+      ...platformArgs,
+      ...bytecodeArgs,
+      '--source-maps',
+      '--output-dir',
+      BUNDLE_DIRECTORY,
+    ],
     {
       cwd: ROOT_DIRECTORY,
       env: loadEnvironment({ EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: 'https://api.example.test' }),

@@ -6,13 +6,15 @@ import { SetupError } from './script';
 
 /** Runs the server's Python with `args`. Both server/ and dev/ are on its module path. */
 export function runPython(args: string[], environment: Environment): void {
-  const { status, stderr } = spawnSync(PYTHON_PATH, args, {
+  const { status, stdout, stderr } = spawnSync(PYTHON_PATH, args, {
     cwd: SERVER_DIRECTORY,
     env: environment,
     encoding: 'utf8',
   });
   if (status !== 0) {
-    throw new SetupError(stderr?.trim() || `python ${args.join(' ')} exited with ${status}.`);
+    throw new SetupError(
+      stderr?.trim() || `python ${args.join(' ')} exited with ${status}:\n${stdout}`,
+    );
   }
 }
 

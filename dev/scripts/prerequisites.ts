@@ -22,9 +22,12 @@ export async function requireFreePort(port: number, variableName: string): Promi
   try {
     await once(server, 'listening');
   } catch (cause) {
-    throw new SetupError(`Stop the program on port ${port}, or set ${variableName} to a free port.`, {
-      cause,
-    });
+    throw new SetupError(
+      `Stop the program on port ${port}, or set ${variableName} to a free port.`,
+      {
+        cause,
+      },
+    );
   }
   await once(server.close(), 'close');
 }

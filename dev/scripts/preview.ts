@@ -1,9 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { DEV_DIRECTORY, loadEnvironment, OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './environment';
+import { DEV_DIRECTORY, loadEnvironment, OUTPUT_DIRECTORY } from './environment';
+import { hashFiles, listFiles } from './files';
 import { SetupError } from './script';
 
 export const PREVIEW_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'preview');
@@ -13,18 +13,10 @@ const SOURCE_FILES = ['package-lock.json', 'babel.config.js'];
 const UNBUNDLED_PATTERN = /\.test\.tsx?$|\.pyc?$|\/\.|^dev\/(scripts|node_modules)\//;
 
 function hashSources(): string {
-  const filePaths = SOURCE_DIRECTORIES.flatMap((directory) =>
-    readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true, withFileTypes: true }),
-  )
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.relative(ROOT_DIRECTORY, path.join(entry.parentPath, entry.name)))
-    .filter((filePath) => !UNBUNDLED_PATTERN.test(filePath));
-
-  const hash = createHash('sha256');
-  for (const filePath of [...SOURCE_FILES, ...filePaths].sort()) {
-    hash.update(filePath).update(readFileSync(path.join(ROOT_DIRECTORY, filePath)));
-  }
-  return hash.digest('hex');
+  const filePaths = SOURCE_DIRECTORIES.flatMap(listFiles).filter(
+    (filePath) => !UNBUNDLED_PATTERN.test(filePath),
+  );
+  return hashFiles([...SOURCE_FILES, ...filePaths]);
 }
 
 /** Exports the dev entry as static files into PREVIEW_DIRECTORY, unless they are up to date. */
