@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '../src/App';
+import { resolveApiUrl } from '../src/services/device/apiUrl';
+import { createBrowserDevice } from './stand-ins/createBrowserDevice';
+
+const apiUrl = resolveApiUrl({
+  configuredUrl: process.env.EXPO_PUBLIC_API_URL,
+  developmentBundleUrl: window.location.href,
+  developmentPort: process.env.EXPO_PUBLIC_API_PORT,
+});
+const device = createBrowserDevice({ apiUrl });
+
+registerRootComponent(function Preview() {
+  return <App device={device} apiUrl={apiUrl} />;
+});
