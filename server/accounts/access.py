@@ -1,5 +1,6 @@
 """Who may do what. Every view that touches an outlet's records calls `authorize_outlet`."""
 
+from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from rest_framework.exceptions import NotAuthenticated, PermissionDenied
 from rest_framework.request import Request
 
 from accounts.models import Staff
+from core.business_time import get_local_today
 from core.serializers import ApiSerializer
 
 ALL_OUTLETS = "all"
@@ -36,6 +38,14 @@ def authorize_outlet(request: Request, outlet_id: UUID | None) -> Staff:
     staff = get_staff(request)
     if not can_use_outlet(staff, outlet_id):
         raise PermissionDenied("A worker can use only their own outlet.")
+    return staff
+
+
+def authorize_reversal(request: Request, *, outlet_id: UUID, local_date: date) -> Staff:
+    """A worker reverses only their own outlet's records from today; an admin reverses any."""
+    staff = authorize_outlet(request, outlet_id)
+    if not staff.is_admin and local_date != get_local_today():
+        raise PermissionDenied("A worker can reverse only records from today.")
     return staff
 
 

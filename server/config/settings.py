@@ -151,6 +151,7 @@ REST_FRAMEWORK = {
 SPECTACULAR_SETTINGS = {
     "TITLE": "StokSetia API",
     "VERSION": "1.0.0",
+    "OAS_VERSION": "3.1.0",
     "CAMELIZE_NAMES": True,
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
@@ -166,6 +167,7 @@ SPECTACULAR_SETTINGS = {
         "MovementReason": "stock.models.MovementReason",
         "TransferStatus": "transfers.models.TransferStatus",
         "PointsEntryType": "customers.models.PointsEntryType",
+        "PointsChangeType": "customers.serializers.points.POINTS_CHANGE_TYPES",
         "ReportPeriod": "reports.periods.PeriodUnit",
     },
 }

@@ -1,17 +1,40 @@
+import pgtrigger
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models import Q
+from django.db.models.functions import Upper
 from django.utils import timezone
 
 from accounts.models import Staff
 from core.limits import MAX_NAME_LENGTH, MAX_SPEND_SEN
 from core.models import OccurredRecord, build_append_only_trigger
+from customers.birthdays import Birthday
 from outlets.models import Outlet
+
+NOT_ANONYMIZED = Q(anonymized_at__isnull=True)
+# Every search scans a GIN index's pending list, which by default grows to 4 MB.
+GIN_PENDING_LIST_KILOBYTES = 128
+
+
+def build_transaction_id_trigger() -> pgtrigger.Trigger:
+    """Set `transaction_id` on every write, bulk writes included, for the directory's cursor."""
+    return pgtrigger.Trigger(
+        name="set_transaction_id",
+        when=pgtrigger.Before,
+        operation=pgtrigger.Insert | pgtrigger.Update,
+        func="NEW.transaction_id = pg_current_xact_id()::text::bigint; RETURN NEW;",
+    )
 
 
 class PointsEntryType(models.TextChoices):
     EARN = "earn"
     REDEEM = "redeem"
     ADJUST = "adjust"
+
+
+class DeletionMode(models.TextChoices):
+    REMOVE = "remove"
+    ANONYMIZE = "anonymize"
 
 
 class Customer(OccurredRecord):
@@ -39,11 +62,52 @@ class Customer(OccurredRecord):
     last_active_at = models.DateTimeField(default=timezone.now)
     updated_at = models.DateTimeField(default=timezone.now)
     anonymized_at = models.DateTimeField(null=True)
+    transaction_id = models.BigIntegerField(db_default=0, db_index=True)
 
     class Meta:
+        triggers = [build_transaction_id_trigger()]
         indexes = [
             models.Index(fields=["first_outlet", "local_date"], name="customer_outlet_date"),
+            models.Index(fields=["last_active_at", "id"], name="customer_last_active"),
+            models.Index(
+                fields=["birth_month", "birth_day", "id"],
+                include=["first_outlet"],
+                name="customer_birthday",
+            ),
+            GinIndex(
+                OpClass("phone", name="gin_trgm_ops"),
+                gin_pending_list_limit=GIN_PENDING_LIST_KILOBYTES,
+                name="customer_phone_trigram",
+            ),
+            GinIndex(
+                OpClass(Upper("name"), name="gin_trgm_ops"),
+                gin_pending_list_limit=GIN_PENDING_LIST_KILOBYTES,
+                name="customer_name_trigram",
+            ),
         ]
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+    @property
+    def birthday(self) -> Birthday | None:
+        if self.birth_day is None or self.birth_month is None:
+            return None
+        return Birthday(self.birth_day, self.birth_month, self.birth_year)
+
+    @property
+    def visible_phone(self) -> str | None:
+        return self.phone if self.anonymized_at is None else None
+
+
+class CustomerTombstone(models.Model):
+    """The id of a deleted customer, whether the row was removed or anonymised."""
+
+    id = models.UUIDField(primary_key=True)
+    transaction_id = models.BigIntegerField(db_default=0, db_index=True)
+
+    class Meta:
+        triggers = [build_transaction_id_trigger()]
 
     def __str__(self) -> str:
         return str(self.id)
