@@ -1,4 +1,4 @@
-openapi: 3.0.3
+openapi: 3.1.0
 info:
   title: StokSetia API
   version: 1.0.0
@@ -171,6 +171,475 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /birthdays:
+    get:
+      operationId: listBirthdays
+      description: Lists the customers born in `month`, by day.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: fromDay
+        schema:
+          type: integer
+          maximum: 31
+          minimum: 1
+          default: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: month
+        schema:
+          type: integer
+          maximum: 12
+          minimum: 1
+        description: Defaults to the current month.
+      - in: query
+        name: outletId
+        schema:
+          type: string
+          pattern: ^(all|[0-9a-fA-F-]{36})$
+        description: 'The customers'' first outlet. Absent or `all`: every customer.'
+      tags:
+      - birthdays
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BirthdayPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /customers:
+    post:
+      operationId: registerCustomer
+      description: Answers 201 with a new customer, or 200 with the one who already
+        has the phone.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /customers/{customerId}:
+    get:
+      operationId: getCustomer
+      parameters:
+      - in: path
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: updateCustomer
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCustomerUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: deleteCustomer
+      description: Removes or anonymises the customer, as their `deletionMode` says.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /customers/{customerId}/points:
+    get:
+      operationId: listPointsEntries
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - customers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PointsEntryPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: createPointsEntry
+      description: Redeems points or, for an admin, adjusts them.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PointsEntryCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PointsEntryResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /customers/{customerId}/visits:
+    get:
+      operationId: listCustomerVisits
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - customers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: logVisit
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: customerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /customers/directory:
+    get:
+      operationId: getCustomerDirectory
+      description: Returns the 20,000 most recently active customers, or the changes
+        after `since`.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - customers
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerDirectory'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /customers/search:
+    post:
+      operationId: searchCustomers
+      description: Lists matches, most recently active first. POST keeps phone numbers
+        out of URLs.
+      tags:
+      - customers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerSearchRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerPage'
+          description: ''
         4XX:
           content:
             application/json:
@@ -678,6 +1147,53 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /points-entries/{entryId}/reversal:
+    post:
+      operationId: reversePointsEntry
+      description: Reverses a redemption or, for an admin, an adjustment. Returns
+        the new entry.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - points-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PointsEntryReversalRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PointsEntryResult'
           description: ''
         4XX:
           content:
@@ -1322,6 +1838,105 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /visits:
+    get:
+      operationId: listDayVisits
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Defaults to today.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: outletId
+        schema:
+          type: string
+          pattern: ^(all|[0-9a-fA-F-]{36})$
+        description: An outlet id or `all`. Defaults to a worker's outlet, or all
+          for an admin.
+      tags:
+      - visits
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DayVisitPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /visits/{visitId}/void:
+    post:
+      operationId: voidVisit
+      description: Reverses the visit's points and, given `correctedSpendSen`, logs
+        that amount instead.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeat with the same key changes nothing and returns the same
+          record.
+      - in: path
+        name: visitId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitVoidRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
 components:
   schemas:
     Activity:
@@ -1393,6 +2008,53 @@ components:
       - productId
       - soldQuantity
       - unit
+    Birthday:
+      type: object
+      properties:
+        day:
+          type: integer
+        month:
+          type: integer
+        year:
+          type:
+          - integer
+          - 'null'
+      required:
+      - day
+      - month
+      - year
+    BirthdayInputRequest:
+      type: object
+      properties:
+        day:
+          type: integer
+        month:
+          type: integer
+        year:
+          type:
+          - integer
+          - 'null'
+      required:
+      - day
+      - month
+    BirthdayPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Customer'
+        next:
+          type:
+          - string
+          - 'null'
+        totalCount:
+          type: integer
+          description: The whole month, whatever `fromDay` is.
+      required:
+      - next
+      - results
+      - totalCount
     Category:
       enum:
       - beer
@@ -1400,6 +2062,324 @@ components:
       - frozen_food
       - snacks
       - drinks
+      type: string
+    Customer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        phone:
+          type: string
+          description: E.164.
+        name:
+          type:
+          - string
+          - 'null'
+        birthday:
+          oneOf:
+          - $ref: '#/components/schemas/Birthday'
+          - type: 'null'
+        birthMonth:
+          type:
+          - integer
+          - 'null'
+        firstOutletId:
+          type: string
+          format: uuid
+        pointsBalance:
+          type: integer
+        marketingOptOut:
+          type: boolean
+        registeredAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+      required:
+      - birthMonth
+      - birthday
+      - createdAt
+      - createdBy
+      - firstOutletId
+      - id
+      - marketingOptOut
+      - name
+      - phone
+      - pointsBalance
+      - registeredAt
+    CustomerCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        outletId:
+          type: string
+          format: uuid
+        phone:
+          type: string
+          minLength: 1
+        name:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        birthday:
+          $ref: '#/components/schemas/BirthdayInputRequest'
+        occurredAt:
+          type: string
+          format: date-time
+      required:
+      - birthday
+      - outletId
+      - phone
+    CustomerDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        phone:
+          type: string
+          description: E.164.
+        name:
+          type:
+          - string
+          - 'null'
+        birthday:
+          oneOf:
+          - $ref: '#/components/schemas/Birthday'
+          - type: 'null'
+        birthMonth:
+          type:
+          - integer
+          - 'null'
+        firstOutletId:
+          type: string
+          format: uuid
+        pointsBalance:
+          type: integer
+        marketingOptOut:
+          type: boolean
+        registeredAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+        crossOutlet:
+          type: boolean
+        visitCount:
+          type: integer
+        totalSpendSen:
+          type: integer
+        lastVisitAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        deletionMode:
+          $ref: '#/components/schemas/DeletionMode'
+      required:
+      - birthMonth
+      - birthday
+      - createdAt
+      - createdBy
+      - crossOutlet
+      - deletionMode
+      - firstOutletId
+      - id
+      - lastVisitAt
+      - marketingOptOut
+      - name
+      - phone
+      - pointsBalance
+      - registeredAt
+      - totalSpendSen
+      - visitCount
+    CustomerDirectory:
+      type: object
+      properties:
+        isFull:
+          type: boolean
+          description: 'True: `rows` replaces the stored directory. False: upsert
+            `rows`, then remove `deletedIds`. True also when `since` has expired or
+            the changes exceed the row limit.'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomerDirectoryRow'
+        deletedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        cursor:
+          type: string
+          description: The `since` of the next request.
+      required:
+      - cursor
+      - deletedIds
+      - isFull
+      - rows
+    CustomerDirectoryRow:
+      type: array
+      description: '[id, phone, name, birthDay, birthMonth, birthYear, firstOutletId,
+        pointsBalance, marketingOptOut, lastActiveEpochSeconds]'
+      prefixItems:
+      - title: id
+        type: string
+        format: uuid
+      - title: phone
+        type: string
+      - title: name
+        type:
+        - string
+        - 'null'
+      - title: birthDay
+        type:
+        - integer
+        - 'null'
+      - title: birthMonth
+        type:
+        - integer
+        - 'null'
+      - title: birthYear
+        type:
+        - integer
+        - 'null'
+      - title: firstOutletId
+        type: string
+        format: uuid
+      - title: pointsBalance
+        type: integer
+      - title: marketingOptOut
+        type: boolean
+      - title: lastActiveEpochSeconds
+        type: integer
+      minItems: 10
+      maxItems: 10
+    CustomerPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Customer'
+        next:
+          type:
+          - string
+          - 'null'
+      required:
+      - next
+      - results
+    CustomerSearchRequest:
+      type: object
+      properties:
+        cursor:
+          type: string
+          minLength: 1
+        limit:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+        query:
+          type: string
+          default: ''
+          maxLength: 100
+    DayVisit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+        outletId:
+          type: string
+          format: uuid
+        spendSen:
+          type: integer
+        pointsEarned:
+          type: integer
+        crossOutlet:
+          type: boolean
+        staffId:
+          type: string
+          format: uuid
+        staffName:
+          type: string
+        visitedAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        voidedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        voidReason:
+          type:
+          - string
+          - 'null'
+        customerName:
+          type:
+          - string
+          - 'null'
+        customerPhone:
+          type:
+          - string
+          - 'null'
+          description: Null for a deleted customer.
+      required:
+      - createdAt
+      - crossOutlet
+      - customerId
+      - customerName
+      - customerPhone
+      - id
+      - localDate
+      - outletId
+      - pointsEarned
+      - spendSen
+      - staffId
+      - staffName
+      - visitedAt
+      - voidReason
+      - voidedAt
+    DayVisitPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayVisit'
+        next:
+          type:
+          - string
+          - 'null'
+      required:
+      - next
+      - results
+    DeletionMode:
+      enum:
+      - remove
+      - anonymize
       type: string
     Error:
       type: object
@@ -1474,9 +2454,10 @@ components:
         role:
           $ref: '#/components/schemas/Role'
         outletId:
-          type: string
+          type:
+          - string
+          - 'null'
           format: uuid
-          nullable: true
         active:
           type: boolean
         status:
@@ -1508,19 +2489,23 @@ components:
         unit:
           type: string
         barcode:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
           description: A UPC-A code is stored as EAN-13, with a leading zero.
         packSize:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
         photoUrl:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
           description: A path on this server, which needs the token.
         thumbnailUrl:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         id:
           type: string
           format: uuid
@@ -1537,9 +2522,10 @@ components:
         archived:
           type: boolean
         lastCountedAt:
-          type: string
+          type:
+          - string
+          - 'null'
           format: date-time
-          nullable: true
         updatedAt:
           type: string
           format: date-time
@@ -1575,14 +2561,16 @@ components:
           minLength: 1
           maxLength: 20
         barcode:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
           maxLength: 64
         packSize:
-          type: integer
+          type:
+          - integer
+          - 'null'
           maximum: 1000000
           minimum: 1
-          nullable: true
         id:
           type: string
           format: uuid
@@ -1614,8 +2602,9 @@ components:
           items:
             $ref: '#/components/schemas/Item'
         next:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
       required:
       - next
       - results
@@ -1657,8 +2646,9 @@ components:
         resultingQty:
           type: integer
         note:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         staffId:
           type: string
           format: uuid
@@ -1674,13 +2664,15 @@ components:
           type: string
           format: date-time
         reversalOfId:
-          type: string
+          type:
+          - string
+          - 'null'
           format: uuid
-          nullable: true
         transferId:
-          type: string
+          type:
+          - string
+          - 'null'
           format: uuid
-          nullable: true
           description: If set, `note` is the name of the transfer's other outlet.
         reversed:
           type: boolean
@@ -1733,8 +2725,9 @@ components:
           minimum: 0
           description: Required for a correction.
         note:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
           maxLength: 500
         occurredAt:
           type: string
@@ -1750,8 +2743,9 @@ components:
           items:
             $ref: '#/components/schemas/Movement'
         next:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
       required:
       - next
       - results
@@ -1770,9 +2764,9 @@ components:
         item:
           $ref: '#/components/schemas/Item'
         movement:
-          allOf:
+          oneOf:
           - $ref: '#/components/schemas/Movement'
-          nullable: true
+          - type: 'null'
           description: Null for a count that matches.
       required:
       - item
@@ -1781,8 +2775,9 @@ components:
       type: object
       properties:
         note:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
           maxLength: 500
     MovementType:
       enum:
@@ -1871,8 +2866,9 @@ components:
           items:
             $ref: '#/components/schemas/Outlet'
         next:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
       required:
       - next
       - results
@@ -1903,6 +2899,23 @@ components:
           maxLength: 254
       required:
       - email
+    PatchedCustomerUpdateRequest:
+      type: object
+      description: An absent field is unchanged. `birthday` is replaced whole.
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          description: Admins only.
+        name:
+          type:
+          - string
+          - 'null'
+          maxLength: 60
+        birthday:
+          $ref: '#/components/schemas/BirthdayInputRequest'
+        marketingOptOut:
+          type: boolean
     PatchedItemUpdateRequest:
       type: object
       description: '`lowThreshold` and `archived` belong to the item; the other fields
@@ -1919,14 +2932,16 @@ components:
           minLength: 1
           maxLength: 20
         barcode:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
           maxLength: 64
         packSize:
-          type: integer
+          type:
+          - integer
+          - 'null'
           maximum: 1000000
           minimum: 1
-          nullable: true
         lowThreshold:
           type: integer
           maximum: 1000000
@@ -1969,9 +2984,10 @@ components:
         role:
           $ref: '#/components/schemas/Role'
         outletId:
-          type: string
+          type:
+          - string
+          - 'null'
           format: uuid
-          nullable: true
           description: Required for a worker.
         active:
           type: boolean
@@ -1993,6 +3009,151 @@ components:
           format: binary
       required:
       - photo
+    PointsChangeType:
+      enum:
+      - redeem
+      - adjust
+      type: string
+    PointsEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+        outletId:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/PointsEntryType'
+        points:
+          type: integer
+          description: 'Signed: a redemption is negative.'
+        balanceAfter:
+          type: integer
+        visitId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          description: Set on an earn entry, and on the adjustment that covers a voided
+            visit.
+        spendSen:
+          type:
+          - integer
+          - 'null'
+          description: The spend of `visitId`.
+        reason:
+          type:
+          - string
+          - 'null'
+        staffId:
+          type: string
+          format: uuid
+        staffName:
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        reversalOfId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        reversedById:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - balanceAfter
+      - createdAt
+      - customerId
+      - id
+      - localDate
+      - occurredAt
+      - outletId
+      - points
+      - reason
+      - reversalOfId
+      - reversedById
+      - spendSen
+      - staffId
+      - staffName
+      - type
+      - visitId
+    PointsEntryCreateRequest:
+      type: object
+      properties:
+        outletId:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/PointsChangeType'
+        points:
+          type: integer
+          maximum: 10000000
+          minimum: -10000000
+          description: Positive for a redemption; signed for an adjustment.
+        reason:
+          type:
+          - string
+          - 'null'
+          description: Required for an adjustment.
+          maxLength: 500
+        occurredAt:
+          type: string
+          format: date-time
+      required:
+      - outletId
+      - points
+      - type
+    PointsEntryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PointsEntry'
+        next:
+          type:
+          - string
+          - 'null'
+      required:
+      - next
+      - results
+    PointsEntryResult:
+      type: object
+      properties:
+        entry:
+          $ref: '#/components/schemas/PointsEntry'
+        pointsBalance:
+          type: integer
+      required:
+      - entry
+      - pointsBalance
+    PointsEntryReversalRequest:
+      type: object
+      properties:
+        reason:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+    PointsEntryType:
+      enum:
+      - earn
+      - redeem
+      - adjust
+      type: string
     Product:
       type: object
       properties:
@@ -2003,25 +3164,30 @@ components:
         unit:
           type: string
         barcode:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
           description: A UPC-A code is stored as EAN-13, with a leading zero.
         packSize:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
         photoUrl:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
           description: A path on this server, which needs the token.
         thumbnailUrl:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         id:
           type: string
           format: uuid
         totalQuantity:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
           description: Null for a worker, or with `withQuantities=false`.
         outlets:
           type: array
@@ -2047,8 +3213,9 @@ components:
           items:
             $ref: '#/components/schemas/Product'
         next:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
       required:
       - next
       - results
@@ -2083,8 +3250,9 @@ components:
         unit:
           type: string
         packSize:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
         quantity:
           type: integer
         lowThreshold:
@@ -2095,15 +3263,17 @@ components:
           type: integer
           description: Units sold in the last 28 days.
         daysLeft:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
           description: Rounded down. Null if `soldQuantity` is 0.
         suggestedQuantity:
           type: integer
           description: In units; a multiple of `packSize`.
         suggestedPackCount:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
       required:
       - category
       - daysLeft
@@ -2125,8 +3295,9 @@ components:
           items:
             $ref: '#/components/schemas/ReorderLine'
         next:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
       required:
       - next
       - results
@@ -2150,8 +3321,9 @@ components:
           type: string
           format: uuid
         name:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         phone:
           type: string
         lastVisitDate:
@@ -2186,14 +3358,16 @@ components:
           description: As of today, the first 10 by spend of the customers with 3
             or more visits in the last 365 days, and none at any outlet for 60 days.
         pointsOutstanding:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
           description: All customers' balances now, chain-wide. Null for a worker.
         staff:
-          type: array
+          type:
+          - array
+          - 'null'
           items:
             $ref: '#/components/schemas/StaffReportRow'
-          nullable: true
           description: Null for a worker.
       required:
       - lapsedRegulars
@@ -2252,9 +3426,10 @@ components:
         role:
           $ref: '#/components/schemas/Role'
         outletId:
-          type: string
+          type:
+          - string
+          - 'null'
           format: uuid
-          nullable: true
           description: Required for a worker.
       required:
       - displayName
@@ -2274,9 +3449,10 @@ components:
         role:
           $ref: '#/components/schemas/Role'
         outletId:
-          type: string
+          type:
+          - string
+          - 'null'
           format: uuid
-          nullable: true
         active:
           type: boolean
         status:
@@ -2297,8 +3473,9 @@ components:
           items:
             $ref: '#/components/schemas/StaffMember'
         next:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
       required:
       - next
       - results
@@ -2316,9 +3493,10 @@ components:
         role:
           $ref: '#/components/schemas/Role'
         outletId:
-          type: string
+          type:
+          - string
+          - 'null'
           format: uuid
-          nullable: true
         active:
           type: boolean
       required:
@@ -2443,9 +3621,9 @@ components:
           items:
             $ref: '#/components/schemas/StockSeriesPoint'
         comparison:
-          allOf:
+          oneOf:
           - $ref: '#/components/schemas/StockComparison'
-          nullable: true
+          - type: 'null'
           description: Null for a future period.
         categories:
           type: array
@@ -2596,13 +3774,15 @@ components:
         sentByName:
           type: string
         closedAt:
-          type: string
+          type:
+          - string
+          - 'null'
           format: date-time
-          nullable: true
           description: When the transfer was received or cancelled.
         closedByName:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
         missingQuantity:
           type: integer
         lines:
@@ -2661,13 +3841,15 @@ components:
         unit:
           type: string
         packSize:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
         quantity:
           type: integer
         receivedQuantity:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
         missingQuantity:
           type: integer
           description: 0 unless the transfer is received.
@@ -2716,8 +3898,9 @@ components:
           items:
             $ref: '#/components/schemas/Transfer'
         next:
-          type: string
-          nullable: true
+          type:
+          - string
+          - 'null'
       required:
       - next
       - results
@@ -2738,6 +3921,61 @@ components:
       - received
       - cancelled
       type: string
+    Visit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        customerId:
+          type: string
+          format: uuid
+        outletId:
+          type: string
+          format: uuid
+        spendSen:
+          type: integer
+        pointsEarned:
+          type: integer
+        crossOutlet:
+          type: boolean
+        staffId:
+          type: string
+          format: uuid
+        staffName:
+          type: string
+        visitedAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        voidedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        voidReason:
+          type:
+          - string
+          - 'null'
+      required:
+      - createdAt
+      - crossOutlet
+      - customerId
+      - id
+      - localDate
+      - outletId
+      - pointsEarned
+      - spendSen
+      - staffId
+      - staffName
+      - visitedAt
+      - voidReason
+      - voidedAt
     VisitComparedRange:
       type: object
       properties:
@@ -2771,6 +4009,36 @@ components:
       - current
       - isUnfinished
       - previous
+    VisitCreateRequest:
+      type: object
+      properties:
+        outletId:
+          type: string
+          format: uuid
+        spendSen:
+          type: integer
+          maximum: 9999999
+          minimum: 1
+        occurredAt:
+          type: string
+          format: date-time
+      required:
+      - outletId
+      - spendSen
+    VisitPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+        next:
+          type:
+          - string
+          - 'null'
+      required:
+      - next
+      - results
     VisitReport:
       type: object
       properties:
@@ -2796,13 +4064,14 @@ components:
           items:
             $ref: '#/components/schemas/VisitSeriesPoint'
         comparison:
-          allOf:
+          oneOf:
           - $ref: '#/components/schemas/VisitComparison'
-          nullable: true
+          - type: 'null'
           description: Null for a future period.
         averageSpendSen:
-          type: integer
-          nullable: true
+          type:
+          - integer
+          - 'null'
           description: Per visit. Null without visits.
       required:
       - averageSpendSen
@@ -2879,6 +4148,16 @@ components:
       enum:
       - visits
       type: string
+    VisitResult:
+      type: object
+      properties:
+        visit:
+          $ref: '#/components/schemas/Visit'
+        pointsBalance:
+          type: integer
+      required:
+      - pointsBalance
+      - visit
     VisitSeriesPoint:
       type: object
       properties:
@@ -2894,6 +4173,20 @@ components:
       - bucket
       - spendSen
       - visitCount
+    VisitVoidRequest:
+      type: object
+      properties:
+        reason:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+        correctedSpendSen:
+          type:
+          - integer
+          - 'null'
+          maximum: 9999999
+          minimum: 1
   securitySchemes:
     bearerAuth:
       type: http
