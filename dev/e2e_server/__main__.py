@@ -12,7 +12,6 @@ from tempfile import TemporaryDirectory
 from threading import Thread
 
 import django
-from django.conf import settings
 from werkzeug.serving import make_server
 
 from databases import connect_to_server, drop_database, get_database_name
@@ -22,13 +21,12 @@ def serve() -> None:
     with TemporaryDirectory() as media_root:
         server = make_server("127.0.0.1", 0, lambda *_: [], threaded=True)
         origin = f"http://127.0.0.1:{server.port}"
-        os.environ.update(PUBLIC_URL=origin, MEDIA_ROOT=media_root)
+        os.environ.update(PUBLIC_URL=origin, MEDIA_ROOT=media_root, EMAIL_URL="memorymail://")
         django.setup()
-        # Tests provoke 4xx responses on purpose, which both libraries would log.
-        for logger_name in ("werkzeug", "django.request"):
-            logging.getLogger(logger_name).setLevel(logging.ERROR)
-        settings.EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
+        # Request logs and the 4xx responses that tests provoke would flood the test output.
+        logging.disable(logging.WARNING)
 
+        # Its models can be imported only after django.setup().
         from e2e_server.application import create_application
 
         server.app = create_application()

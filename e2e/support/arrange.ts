@@ -3,16 +3,19 @@ import type { Client } from '../../src/services/api/generated/client';
 import type { TestServer } from './server';
 import { type Credentials, PASSWORD } from './staff';
 
+const FIRST_PHONE_NUMBER = 60123456789;
+
 interface Identified {
   id: string;
 }
 
-type StaffFields = Omit<sdk.StaffProfile, 'id'>;
-type TestStaff = sdk.StaffProfile & Credentials;
+type StaffFields = Pick<sdk.StaffProfile, 'email' | 'displayName' | 'role' | 'outletId' | 'active'>;
+type TestStaff = Identified & StaffFields & Credentials;
 
 /** Creates a test's starting records. API calls are made as the admin. */
 export class Arrange {
   private staffCount = 0;
+  private customerCount = 0;
 
   constructor(
     private readonly server: TestServer,
@@ -37,5 +40,45 @@ export class Arrange {
     };
     const { data } = await this.server.control.post<Identified>('/staff', staff);
     return { ...staff, id: data.id };
+  }
+
+  async createItem(outlet: Identified, fields: Partial<sdk.ItemCreateRequest> = {}) {
+    const body: sdk.ItemCreateRequest = {
+      outletId: outlet.id,
+      name: 'Tiger Beer 320ml',
+      category: 'beer',
+      unit: 'can',
+      openingQuantity: 10,
+      lowThreshold: 5,
+      ...fields,
+    };
+    return (await sdk.createItem({ client: this.client, body })).data;
+  }
+
+  async createMovement(item: Identified, body: sdk.MovementCreateRequest) {
+    const path = { itemId: item.id };
+    return (await sdk.createMovement({ client: this.client, path, body })).data;
+  }
+
+  /** The default phone numbers are 012-345 6789, 012-345 6790 and so on. */
+  async registerCustomer(outlet: Identified, fields: Partial<sdk.CustomerCreateRequest> = {}) {
+    const body: sdk.CustomerCreateRequest = {
+      outletId: outlet.id,
+      phone: `+${FIRST_PHONE_NUMBER + this.customerCount}`,
+      birthday: { day: 14, month: 3 },
+      ...fields,
+    };
+    this.customerCount += 1;
+    return (await sdk.registerCustomer({ client: this.client, body })).data;
+  }
+
+  async logVisit(
+    customer: Identified,
+    outlet: Identified,
+    fields: Partial<sdk.VisitCreateRequest> = {},
+  ) {
+    const path = { customerId: customer.id };
+    const body = { outletId: outlet.id, spendSen: 4590, ...fields };
+    return (await sdk.logVisit({ client: this.client, path, body })).data;
   }
 }
