@@ -5,7 +5,8 @@ import { resolveApiUrl } from '../src/services/device/apiUrl';
 import { createBrowserDevice } from './stand-ins/createBrowserDevice';
 
 const apiUrl = resolveApiUrl({
-  configuredUrl: process.env.EXPO_PUBLIC_API_URL,
+  // The tests serve the exported preview at the API's origin.
+  configuredUrl: __DEV__ ? process.env.EXPO_PUBLIC_API_URL : window.location.origin,
   developmentBundleUrl: window.location.href,
   developmentPort: process.env.EXPO_PUBLIC_API_PORT,
 });
