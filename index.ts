@@ -9,7 +9,6 @@ import { createExpoDevice } from './src/services/device/expo/createExpoDevice';
 const apiUrl = resolveApiUrl({
   configuredUrl: process.env.EXPO_PUBLIC_API_URL,
   developmentBundleUrl: __DEV__ ? NativeModules.SourceCode.getConstants().scriptURL : undefined,
-  developmentPort: process.env.EXPO_PUBLIC_API_PORT,
 });
 const device = createExpoDevice({ apiUrl, sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN });
 

@@ -8,7 +8,6 @@ const apiUrl = resolveApiUrl({
   // The tests serve the exported preview at the API's origin.
   configuredUrl: __DEV__ ? process.env.EXPO_PUBLIC_API_URL : window.location.origin,
   developmentBundleUrl: window.location.href,
-  developmentPort: process.env.EXPO_PUBLIC_API_PORT,
 });
 const device = createBrowserDevice({ apiUrl });
 

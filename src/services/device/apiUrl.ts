@@ -1,18 +1,13 @@
-const DEFAULT_DEVELOPMENT_PORT = '8000';
+const DEVELOPMENT_API_PORT = 8000;
 
 interface ApiUrlSources {
   configuredUrl: string | undefined;
   /** The URL from which Metro served the bundle. Undefined in a release build. */
   developmentBundleUrl?: string;
-  developmentPort?: string;
 }
 
 /** Returns the API server's URL without a trailing slash. */
-export function resolveApiUrl({
-  configuredUrl,
-  developmentBundleUrl,
-  developmentPort,
-}: ApiUrlSources): string {
+export function resolveApiUrl({ configuredUrl, developmentBundleUrl }: ApiUrlSources): string {
   const apiUrl = configuredUrl?.trim();
   if (apiUrl) {
     if (!/^https?:\/\/./.test(apiUrl)) {
@@ -22,7 +17,7 @@ export function resolveApiUrl({
   }
   if (developmentBundleUrl?.startsWith('http')) {
     const { hostname } = new URL(developmentBundleUrl);
-    return `http://${hostname}:${developmentPort || DEFAULT_DEVELOPMENT_PORT}`;
+    return `http://${hostname}:${DEVELOPMENT_API_PORT}`;
   }
   throw new Error(
     "EXPO_PUBLIC_API_URL is not set. Set it to the API server's URL and build again.",

@@ -2,6 +2,8 @@
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
+import { findChromium } from './prerequisites';
+
 const SIZE_PX = 1024;
 const HIDE_BACKGROUND = '#background { display: none }';
 
@@ -14,7 +16,7 @@ const CSS_BY_FILE_NAME = {
 
 async function renderIcons(): Promise<void> {
   const logo = readFileSync('assets/logo.svg', 'utf8');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ viewport: { width: SIZE_PX, height: SIZE_PX } });
   for (const [fileName, css] of Object.entries(CSS_BY_FILE_NAME)) {
     await page.setContent(`<style>body { margin: 0 } svg { display: block } ${css}</style>${logo}`);
