@@ -3,7 +3,7 @@ from rest_framework import serializers
 
 from core.serializers import ApiSerializer
 
-COLUMN_SCHEMAS = {
+COLUMN_SCHEMAS: dict[str, dict[str, object]] = {
     "id": {"type": "string", "format": "uuid"},
     "phone": {"type": "string"},
     "name": {"type": ["string", "null"]},
