@@ -161,6 +161,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "core.errors.ErrorCode",
         "Role": "accounts.models.Role",
+        "ImportColumn": "imports.errors.Column",
+        "ImportFileErrorCode": "imports.errors.FileErrorCode",
+        "ImportRowErrorCode": "imports.errors.RowErrorCode",
+        "ImportSkipCode": "imports.errors.SkipCode",
         "StaffStatus": "accounts.models.StaffStatus",
         "Category": "stock.models.Category",
         "MovementType": "stock.models.MovementType",
