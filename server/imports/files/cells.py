@@ -13,7 +13,6 @@ from imports.files.table import Row
 ValueT = TypeVar("ValueT")
 
 BLANK_MARKERS = frozenset({"", "-", "--", "\N{EN DASH}", "\N{EM DASH}", "n/a", "null"})
-SPREADSHEET_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|(REF|VALUE|DIV/0|NUM|NULL|SPILL|CALC)!)")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
 ZERO_FRACTION_PATTERN = re.compile(r"([0-9]+)\.0{1,3}")
 GROUPED_NUMBER_PATTERN = re.compile(r"[+-]?[1-9][0-9]{0,2}([, ][0-9]{3})+(\.[0-9]+)?")
@@ -23,7 +22,7 @@ PLAIN_NUMBER_PATTERN = re.compile(r"[+-]?[0-9]+([.,][0-9]+)?")
 
 def parse_text(row: Row, column: Column, *, max_length: int) -> str | None:
     text = row.get_cell(column)
-    if SPREADSHEET_ERROR_PATTERN.fullmatch(text):
+    if row.has_formula_error(column):
         raise RowError(RowErrorCode.INVALID_VALUE, column)
     if len(text) > max_length:
         raise RowError(RowErrorCode.TOO_LONG, column)
@@ -41,7 +40,7 @@ def parse_identifier(row: Row, column: Column) -> str | None:
     text = get_formatted_value(row, column)
     if text is None:
         return None
-    if SPREADSHEET_ERROR_PATTERN.fullmatch(text):
+    if row.has_formula_error(column):
         raise RowError(RowErrorCode.INVALID_VALUE, column)
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
         raise RowError(RowErrorCode.SCIENTIFIC_NOTATION, column)

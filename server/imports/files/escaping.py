@@ -4,7 +4,7 @@ import re
 
 # Text that Excel would evaluate as a formula or convert to a number or date. Leading apostrophes
 # are matched too, so that text which already looks escaped survives a round trip.
-CONVERTIBLE_TEXT_PATTERN = re.compile(r"'*(?:[=+\-@].*|[0-9.(][0-9 .,:/()%Ee+\-]*)", re.DOTALL)
+CONVERTIBLE_TEXT_PATTERN = re.compile(r"'*(?:[=+\-@#].*|[0-9.(][0-9 .,:/()%Ee+\-]*)", re.DOTALL)
 # The other common way to protect leading zeros: ="0123".
 TEXT_FORMULA_PATTERN = re.compile(r'="([^"]*)"')
 

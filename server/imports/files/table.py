@@ -15,6 +15,7 @@ DELIMITERS = ",;\t|"
 MAX_HEADING_ROW_NUMBER = 50
 # io.StringIO would copy the text at four bytes a character.
 LINE_PATTERN = re.compile(r"[^\r\n]*(?:\r\n?|\n)|[^\r\n]+")
+FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|(REF|VALUE|DIV/0|NUM|NULL|SPILL|CALC)!)")
 INVISIBLE_CHARACTERS_PATTERN = re.compile("[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 
 
@@ -29,7 +30,10 @@ class Row:
     may_use_decimal_comma: bool
 
     def get_cell(self, column: Column) -> str:
-        return self.cells.get(column, "")
+        return unescape_text(self.cells.get(column, ""))
+
+    def has_formula_error(self, column: Column) -> bool:
+        return FORMULA_ERROR_PATTERN.fullmatch(self.cells.get(column, "")) is not None
 
 
 @dataclass(frozen=True)
@@ -123,7 +127,7 @@ def _create_reader(text: str, delimiter: str) -> Iterator[list[str]]:
 
 
 def _clean_cell(cell: str) -> str:
-    return unescape_text(" ".join(INVISIBLE_CHARACTERS_PATTERN.sub("", cell).split()))
+    return " ".join(INVISIBLE_CHARACTERS_PATTERN.sub("", cell).split())
 
 
 def _build_unclosed_quote_error(row_number: int) -> FileError:
