@@ -652,6 +652,58 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /exports/customers:
+    get:
+      operationId: exportCustomers
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /exports/items:
+    get:
+      operationId: exportItems
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /health:
     get:
       operationId: getHealth
@@ -663,6 +715,146 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /imports/customers:
+    post:
+      operationId: importCustomers
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CustomerImportRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerImportResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportError'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /imports/customers/template:
+    get:
+      operationId: getCustomerTemplate
+      tags:
+      - imports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /imports/items:
+    post:
+      operationId: importItems
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ItemImportRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ItemImportResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportError'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /imports/items/template:
+    get:
+      operationId: getItemTemplate
+      tags:
+      - imports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
         4XX:
           content:
             application/json:
@@ -2267,6 +2459,55 @@ components:
         type: integer
       minItems: 10
       maxItems: 10
+    CustomerImportRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        outletId:
+          type: string
+          format: uuid
+        dryRun:
+          type: boolean
+          default: false
+      required:
+      - file
+      - outletId
+    CustomerImportResult:
+      type: object
+      description: The counts cover the whole file; each list has at most 200 entries.
+      properties:
+        createdCount:
+          type: integer
+        skippedCount:
+          type: integer
+        errorCount:
+          type: integer
+        skipped:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/RefusedRow'
+        ignoredHeadings:
+          type: array
+          items:
+            type: string
+        created:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedCustomer'
+      required:
+      - created
+      - createdCount
+      - errorCount
+      - errors
+      - ignoredHeadings
+      - skipped
+      - skippedCount
     CustomerPage:
       type: object
       properties:
@@ -2427,6 +2668,169 @@ components:
       - server_error
       - service_unavailable
       type: string
+    ImportColumn:
+      enum:
+      - name
+      - category
+      - unit
+      - barcode
+      - pack_size
+      - quantity
+      - low_threshold
+      - status
+      - handle
+      - option_1
+      - option_2
+      - option_3
+      - phone
+      - birthday
+      - points
+      - marketing_opt_out
+      - first_outlet
+      type: string
+    ImportError:
+      type: object
+      description: '`details.reason` is present when the file itself is refused.'
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        message:
+          type: string
+        details:
+          $ref: '#/components/schemas/ImportErrorDetails'
+      required:
+      - code
+      - details
+      - message
+    ImportErrorDetails:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/ImportFileErrorCode'
+        limit:
+          type: integer
+        rowNumber:
+          type: integer
+        heading:
+          type: string
+    ImportFileErrorCode:
+      enum:
+      - file_too_large
+      - too_many_rows
+      - unreadable_file
+      - unclosed_quote
+      - no_heading_row
+      - duplicate_heading
+      - store_required
+      type: string
+    ImportRowErrorCode:
+      enum:
+      - required
+      - too_long
+      - extra_cells
+      - invalid_value
+      - invalid_number
+      - ambiguous_number
+      - negative_number
+      - fractional_number
+      - out_of_range
+      - scientific_notation
+      - invalid_phone
+      - invalid_date
+      - future_date
+      - month_first_date
+      - unknown_outlet
+      - unmapped_category
+      - barcode_exists
+      - product_mismatch
+      - item_limit
+      type: string
+    ImportSkipCode:
+      enum:
+      - already_exists
+      - duplicate_row
+      - not_stocked
+      type: string
+    ImportedBirthday:
+      type: object
+      properties:
+        day:
+          type: integer
+        month:
+          type: integer
+        year:
+          type:
+          - integer
+          - 'null'
+      required:
+      - day
+      - month
+      - year
+    ImportedCustomer:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        phone:
+          type: string
+        name:
+          type:
+          - string
+          - 'null'
+        birthday:
+          oneOf:
+          - $ref: '#/components/schemas/ImportedBirthday'
+          - type: 'null'
+        points:
+          type: integer
+        marketingOptOut:
+          type: boolean
+        firstOutletId:
+          type: string
+          format: uuid
+      required:
+      - birthday
+      - firstOutletId
+      - marketingOptOut
+      - name
+      - phone
+      - points
+      - rowNumber
+    ImportedItem:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/Category'
+        unit:
+          type: string
+        barcode:
+          type:
+          - string
+          - 'null'
+        packSize:
+          type:
+          - integer
+          - 'null'
+        quantity:
+          type: integer
+        lowThreshold:
+          type: integer
+        archived:
+          type: boolean
+      required:
+      - archived
+      - barcode
+      - category
+      - lowThreshold
+      - name
+      - packSize
+      - quantity
+      - rowNumber
+      - unit
     Invitation:
       type: object
       properties:
@@ -2594,6 +2998,82 @@ components:
       - openingQuantity
       - outletId
       - unit
+    ItemImportRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        outletId:
+          type: string
+          format: uuid
+        dryRun:
+          type: boolean
+          default: false
+        categoryMapping:
+          type: object
+          additionalProperties:
+            $ref: '#/components/schemas/Category'
+          description: Maps the `name` of each unmapped category to a category.
+        store:
+          type: string
+          minLength: 1
+          description: One of the result's `stores`.
+      required:
+      - file
+      - outletId
+    ItemImportResult:
+      type: object
+      description: The counts cover the whole file; each list has at most 200 entries.
+      properties:
+        createdCount:
+          type: integer
+        skippedCount:
+          type: integer
+        errorCount:
+          type: integer
+        skipped:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/RefusedRow'
+        ignoredHeadings:
+          type: array
+          items:
+            type: string
+        created:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedItem'
+        unmappedCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnmappedCategory'
+        stores:
+          type: array
+          items:
+            type: string
+          description: The stores that have columns in the file.
+        store:
+          type:
+          - string
+          - 'null'
+          description: 'The store that was read. If null while `stores` has entries,
+            no row was checked: repeat the request with `store`.'
+      required:
+      - created
+      - createdCount
+      - errorCount
+      - errors
+      - ignoredHeadings
+      - skipped
+      - skippedCount
+      - store
+      - stores
+      - unmappedCategories
     ItemPage:
       type: object
       properties:
@@ -3237,6 +3717,23 @@ components:
       - lowThreshold
       - outletId
       - quantity
+    RefusedRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        column:
+          $ref: '#/components/schemas/ImportColumn'
+        code:
+          $ref: '#/components/schemas/ImportRowErrorCode'
+        value:
+          type: string
+          description: The cell; the name or phone when `column` is null.
+      required:
+      - code
+      - column
+      - rowNumber
+      - value
     ReorderLine:
       type: object
       properties:
@@ -3411,6 +3908,20 @@ components:
       - defaultLowThreshold
       - pointsPerRinggit
       - timezone
+    SkippedRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        code:
+          $ref: '#/components/schemas/ImportSkipCode'
+        value:
+          type: string
+          description: The row's item name or phone.
+      required:
+      - code
+      - rowNumber
+      - value
     StaffCreateRequest:
       type: object
       properties:
@@ -3921,6 +4432,17 @@ components:
       - received
       - cancelled
       type: string
+    UnmappedCategory:
+      type: object
+      properties:
+        name:
+          type: string
+          description: Empty for the rows that have no category.
+        rowCount:
+          type: integer
+      required:
+      - name
+      - rowCount
     Visit:
       type: object
       properties:
