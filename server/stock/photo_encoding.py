@@ -26,7 +26,7 @@ class EncodedPhoto:
     thumbnail: bytes
 
 
-def encode_photo(upload: UploadedFile) -> EncodedPhoto:
+def encode_photo(upload: "UploadedFile[bytes]") -> EncodedPhoto:
     if (upload.size or 0) > MAX_PHOTO_BYTES:
         raise ApiError(
             ErrorCode.PAYLOAD_TOO_LARGE,
@@ -48,7 +48,7 @@ def encode_photo(upload: UploadedFile) -> EncodedPhoto:
     return EncodedPhoto(_encode_jpeg(opaque, PHOTO_SIZE), _encode_jpeg(opaque, THUMBNAIL_SIZE))
 
 
-def _decode_upright(upload: UploadedFile) -> Image.Image:
+def _decode_upright(upload: "UploadedFile[bytes]") -> Image.Image:
     with Image.open(upload, formats=ACCEPTED_FORMATS) as image:
         if image.width * image.height > MAX_PHOTO_PIXELS:
             raise _build_pixel_limit_error()

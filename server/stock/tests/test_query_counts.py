@@ -15,11 +15,11 @@ NEW_ITEM = {"name": "Kopi", "category": "drinks", "unit": "can", "openingQuantit
 @pytest.mark.parametrize(
     ("path", "query_count"),
     [
-        ("/items", 0),
-        ("/products", 0),
-        ("/items/{item.id}", 0),
-        ("/items/{item.id}/movements", 0),
-        ("/reorder-list?outletId={item.outlet_id}", 0),
+        ("/items", 3),
+        ("/products", 4),
+        ("/items/{item.id}", 4),
+        ("/items/{item.id}/movements", 4),
+        ("/reorder-list?outletId={item.outlet_id}", 4),
     ],
 )
 def test_read_query_count(admin_api, outlet, item, django_assert_num_queries, path, query_count):
@@ -33,11 +33,11 @@ def test_read_query_count(admin_api, outlet, item, django_assert_num_queries, pa
 @pytest.mark.parametrize(
     ("method", "path", "body", "query_count"),
     [
-        ("post", "/items", NEW_ITEM, 0),
-        ("patch", "/items/{item.id}", {"name": "Kopi"}, 0),
-        ("post", "/items/{item.id}/movements", STOCK_OUT, 0),
-        ("post", "/items/{item.id}/movements", COUNT, 0),
-        ("post", "/movements/{movement.id}/reversal", {}, 0),
+        ("post", "/items", NEW_ITEM, 23),
+        ("patch", "/items/{item.id}", {"name": "Kopi"}, 19),
+        ("post", "/items/{item.id}/movements", STOCK_OUT, 17),
+        ("post", "/items/{item.id}/movements", COUNT, 20),
+        ("post", "/movements/{movement.id}/reversal", {}, 18),
     ],
 )
 def test_write_query_count(
@@ -52,5 +52,5 @@ def test_write_query_count(
 
 
 def test_photo_upload_query_count(admin_api, item, django_assert_num_queries):
-    with django_assert_num_queries(0):
+    with django_assert_num_queries(12):
         assert post_photo(admin_api, item).status_code == 201
