@@ -6,4 +6,5 @@ from core.views import PublicView
 
 def list_undocumented_classes() -> list[type]:
     """Return the base classes whose docstrings must not become OpenAPI descriptions."""
-    return [*get_lib_doc_excludes(), ApiSerializer, PublicView]
+    library_classes = get_lib_doc_excludes()  # type: ignore[no-untyped-call]  # untyped upstream
+    return [*library_classes, ApiSerializer, PublicView]

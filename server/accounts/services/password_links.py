@@ -73,7 +73,7 @@ def _send_reset_link(email: str) -> None:
 
 def _create_link(staff: Staff, lifetime: timedelta) -> str:
     code = create_password_code(staff=staff, lifetime=lifetime)
-    return settings.PUBLIC_URL + reverse("set-password", query={"code": code})
+    return f"{settings.PUBLIC_URL}{reverse('set-password', query={'code': code})}"
 
 
 def _send_link(staff: Staff, url: str, subject: str, template_name: str) -> bool:

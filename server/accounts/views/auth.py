@@ -47,7 +47,7 @@ class PasswordView(APIView):
         services.change_password(
             **PasswordChangeSerializer.parse(request.data),
             staff=get_staff(request),
-            token_digest=request.auth.digest,
+            token_digest=request.auth.pk,
             client_address=_get_client_address(request),
         )
         return Response(status=status.HTTP_204_NO_CONTENT)
