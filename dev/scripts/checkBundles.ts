@@ -28,7 +28,7 @@ function exportBundles(): void {
     ],
     {
       cwd: ROOT_DIRECTORY,
-      env: loadEnvironment({ EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: 'https://api.example.test' }),
+      env: loadEnvironment({ EXPO_PUBLIC_API_URL: 'https://api.example.test' }),
       stdio: 'inherit',
     },
   );

@@ -29,7 +29,7 @@ export function exportPreview(): void {
   const { status, stdout, stderr } = spawnSync(
     'npx',
     ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_DIRECTORY],
-    { cwd: DEV_DIRECTORY, env: loadEnvironment({ EXPO_OFFLINE: '1' }), encoding: 'utf8' },
+    { cwd: DEV_DIRECTORY, env: loadEnvironment(), encoding: 'utf8' },
   );
   if (status !== 0) {
     throw new SetupError(`expo export exited with ${status}:\n${stdout}${stderr}`);
