@@ -33,11 +33,11 @@ export async function requireFreePort(port: number, variableName: string): Promi
 }
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
     : CHROMIUM_COMMANDS.flatMap((command) =>
-        PATH.split(path.delimiter).map((directory) => path.join(directory, command)),
+        directories.map((directory) => path.join(directory, command)),
       );
   const executablePath = candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) {

@@ -26,6 +26,7 @@ export const test = base.extend<TestOptions & TestFixtures, { server: TestServer
   demoData: [false, { option: true }],
 
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);

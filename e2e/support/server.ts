@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-import axios, { type AxiosInstance } from 'axios';
+import { type AxiosInstance, create as createAxios } from 'axios';
 
 import { loadEnvironment, PYTHON_PATH, SERVER_DIRECTORY } from '../../dev/scripts/environment';
 
@@ -33,7 +33,7 @@ export async function startServer(): Promise<TestServer> {
     createInterface({ input: child.stdout }).once('line', resolve);
     exited.then(([code]) => reject(new Error(`The server exited with code ${code}.`)), reject);
   });
-  const control = axios.create({ baseURL: `${origin}/test-control`, proxy: false });
+  const control = createAxios({ baseURL: `${origin}/test-control`, proxy: false });
 
   return {
     origin,
