@@ -1,7 +1,7 @@
 """Customer engagement and staff figures. They cost more than the visit report's table."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -46,9 +46,8 @@ def get_insights(*, outlet_id: UUID | None, period: Period, is_admin: bool) -> I
 
 def _count_returning_visitors(visits: QuerySet[Visit], period: Period) -> int:
     """Count the visitors with a visit in `period` that was not their first at the chain."""
-    earlier_visits = _list_customer_visits("customer").filter(
-        occurred_at__lt=_get_start_of_day(period.start_date)
-    )
+    start_time = datetime.combine(period.start_date, time.min, BUSINESS_TIME_ZONE)
+    earlier_visits = _list_customer_visits("customer").filter(occurred_at__lt=start_time)
     visitors = visits.values("customer").annotate(visit_count=Count("*"))
     return visitors.filter(Q(visit_count__gt=1) | Exists(earlier_visits)).count()
 
@@ -57,10 +56,10 @@ def _list_lapsed_regulars(scope: Scope) -> list[dict[str, Any]]:
     """Return the scope's regulars whom no outlet has seen lately, whatever the report's period."""
     today = get_local_today()
     dates = DateRange(today - REGULAR_LOOKBACK_INTERVAL, today - LAPSE_INTERVAL)
-    recent_visits = _list_customer_visits("customer").filter(
-        occurred_at__gte=_get_start_of_day(dates.end_date + timedelta(days=1))
-    )
-    visits = list_valid_visits(scope, dates).filter(~Exists(recent_visits))
+    recent_dates = DateRange(dates.end_date + timedelta(days=1), today)
+    recent_visits = list_valid_visits(get_scope(None), recent_dates)
+    is_seen_recently = Exists(recent_visits.filter(customer=OuterRef("customer")))
+    visits = list_valid_visits(scope, dates).filter(~is_seen_recently)
     return _list_top_spenders(visits, min_visit_count=MIN_REGULAR_VISIT_COUNT)
 
 
@@ -83,10 +82,6 @@ def _list_top_spenders(visits: QuerySet[Visit], *, min_visit_count: int) -> list
 def _list_customer_visits(outer_field: str) -> QuerySet[Visit]:
     """Return the subquery of valid visits, at any outlet, of the customer in `outer_field`."""
     return Visit.objects.filter(customer=OuterRef(outer_field), voided_at=None)
-
-
-def _get_start_of_day(day: date) -> datetime:
-    return datetime.combine(day, time.min, BUSINESS_TIME_ZONE)
 
 
 def _sum_points_outstanding() -> int:

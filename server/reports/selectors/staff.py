@@ -35,7 +35,8 @@ def list_staff_rows(scope: Scope, dates: DateRange) -> list[dict[str, Any]]:
             {"adjustment_count": Count("*"), "points_adjusted": Sum("points")},
         ),
         (
-            list_movements(scope, dates).filter(type=MovementType.CORRECTION),
+            # The offset of a late movement is written by the server, not counted by a person.
+            list_movements(scope, dates).filter(type=MovementType.CORRECTION, is_late_offset=False),
             "staff",
             {"correction_count": Count("*"), "correction_quantity": Sum("quantity_delta")},
         ),

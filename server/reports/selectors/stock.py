@@ -1,19 +1,22 @@
 """The stock movement report."""
 
+import heapq
+from collections import Counter
 from dataclasses import dataclass
 from datetime import date, timedelta
 from functools import partial
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet, Sum
+from django.db.models import F, Q, Sum
 from django.db.models.functions import Lower
 
 from reports.periods import DateRange, Period
 from reports.selectors.aggregation import Figures, Measures, aggregate_by, sum_figures, use_snapshot
 from reports.selectors.scope import Scope, get_scope, list_movements
 from reports.selectors.trend import Trend, get_trend
-from stock.models import Category, Item, MovementReason, MovementType, Product
+from stock.models import REASONS_BY_TYPE, Category, MovementReason, MovementType, Product
 
 BEST_SELLER_COUNT = 10
 
@@ -23,12 +26,11 @@ MOVEMENT_MEASURES: Measures = {
     "out_quantity": Sum(-F("quantity_delta"), filter=IS_STOCK_OUT, default=0),
     "correction_quantity": Sum("quantity_delta", filter=Q(type=MovementType.CORRECTION), default=0),
 }
-PRODUCT_MEASURES: Measures = {
-    **MOVEMENT_MEASURES,
-    "sold_quantity": Sum(
-        -F("quantity_delta"), filter=IS_STOCK_OUT & Q(reason=MovementReason.SALE), default=0
-    ),
+OUT_REASON_MEASURES: Measures = {
+    reason: Sum(-F("quantity_delta"), filter=Q(reason=reason) & IS_STOCK_OUT, default=0)
+    for reason in REASONS_BY_TYPE[MovementType.OUT]
 }
+PRODUCT_MEASURES: Measures = {**MOVEMENT_MEASURES, **OUT_REASON_MEASURES}
 QUANTITY_NAMES = ("opening_quantity", *MOVEMENT_MEASURES, "closing_quantity")
 
 Row = dict[str, Any]
@@ -55,24 +57,31 @@ def get_stock_report(*, outlet_id: UUID | None, period: Period) -> StockReport:
         totals=sum_figures(rows, QUANTITY_NAMES),
         trend=get_trend(partial(list_movements, scope), MOVEMENT_MEASURES, period),
         categories=_sum_by_category(rows),
-        out_reasons=_list_out_reasons(scope, period),
+        out_reasons=_sum_by_out_reason(rows),
         best_sellers=_select_best_sellers(rows),
     )
 
 
 def _list_product_rows(scope: Scope, period: Period) -> list[Row]:
-    """Return, by name, the products that had stock or movements in `period`."""
-    closing_quantities = _get_closing_quantities(scope, period)
-    movements = aggregate_by(list_movements(scope, period), "item__product", PRODUCT_MEASURES)
+    """Return, by name, the products that had stock or movements in `period`.
+
+    Quantities are worked back from the current one, since a recent period has few later movements.
+    """
+    later_dates = DateRange(period.end_date + timedelta(days=1), date.max)
+    later = _aggregate_by_product(scope, later_dates, {"change": Sum("quantity_delta")})
+    during = _aggregate_by_product(scope, period, PRODUCT_MEASURES)
     no_movements = dict.fromkeys(PRODUCT_MEASURES, 0)
-    products = Product.objects.filter(id__in=_list_items(scope).values("product")).order_by(
-        Lower("name"), "category", "unit"
+    products = (
+        Product.objects.filter(items__outlet_id__in=scope.outlet_ids)
+        .annotate(current_quantity=Sum("items__quantity"))
+        .order_by(Lower("name"), "category", "unit")
+        .values("id", "name", "category", "unit", "current_quantity")
     )
 
     rows = []
-    for product in products.values("name", "category", "unit", product_id=F("id")):
-        figures = movements.get(product["product_id"], no_movements)
-        closing = closing_quantities[product["product_id"]]
+    for product in products:
+        figures = during.get(product["id"], no_movements)
+        closing = product["current_quantity"] - later.get(product["id"], {"change": 0})["change"]
         if closing or any(figures.values()):
             change = (
                 figures["in_quantity"] - figures["out_quantity"] + figures["correction_quantity"]
@@ -82,23 +91,12 @@ def _list_product_rows(scope: Scope, period: Period) -> list[Row]:
     return rows
 
 
-def _list_items(scope: Scope) -> QuerySet[Item]:
-    return Item.objects.filter(outlet_id__in=scope.outlet_ids)
-
-
-def _get_closing_quantities(scope: Scope, period: Period) -> dict[UUID, int]:
-    """Subtract later movements from the current quantity: a recent period has few of them."""
-    later_dates = DateRange(period.end_date + timedelta(days=1), date.max)
-    later_changes = dict(
-        list_movements(scope, later_dates)
-        .values_list("item__product")
-        .annotate(Sum("quantity_delta"))
-    )
-    current_quantities = _list_items(scope).values_list("product").annotate(Sum("quantity"))
-    return {
-        product_id: quantity - later_changes.get(product_id, 0)
-        for product_id, quantity in current_quantities
-    }
+def _aggregate_by_product(
+    scope: Scope, dates: DateRange, measures: Measures
+) -> dict[UUID, Figures]:
+    # Repeating the outlets on the item keeps the other outlets' items out of the join.
+    movements = list_movements(scope, dates).filter(item__outlet_id__in=scope.outlet_ids)
+    return aggregate_by(movements, "item__product", measures)
 
 
 def _sum_by_category(rows: list[Row]) -> list[Row]:
@@ -109,18 +107,19 @@ def _sum_by_category(rows: list[Row]) -> list[Row]:
     ]
 
 
-def _list_out_reasons(scope: Scope, period: Period) -> list[Row]:
-    reasons = (
-        list_movements(scope, period)
-        .filter(IS_STOCK_OUT)
-        .values("reason")
-        .annotate(out_quantity=Sum(-F("quantity_delta")))
-        .filter(out_quantity__gt=0)
-        .order_by("-out_quantity", "reason")
-    )
-    return [dict(reason) for reason in reasons]
+def _sum_by_out_reason(rows: list[Row]) -> list[Row]:
+    quantities = Counter(sum_figures(rows, OUT_REASON_MEASURES))
+    return [
+        {"reason": reason, "out_quantity": quantity}
+        for reason, quantity in quantities.most_common()
+        if quantity > 0
+    ]
 
 
 def _select_best_sellers(rows: list[Row]) -> list[Row]:
-    sold_rows = [row for row in rows if row["sold_quantity"] > 0]
-    return sorted(sold_rows, key=lambda row: -row["sold_quantity"])[:BEST_SELLER_COUNT]
+    ranked_rows = heapq.nlargest(BEST_SELLER_COUNT, rows, key=itemgetter(MovementReason.SALE))
+    return [
+        {**row, "sold_quantity": row[MovementReason.SALE]}
+        for row in ranked_rows
+        if row[MovementReason.SALE] > 0
+    ]

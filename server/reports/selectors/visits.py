@@ -39,6 +39,7 @@ REDEEM_EVENT_MEASURES: Measures = {
     "redeem_customer_count": Count("customer", distinct=True),
 }
 REGISTRATION_MEASURES: Measures = {"registration_count": Count("*")}
+DISTINCT_NAMES = {"visitor_count", "earn_customer_count", "redeem_customer_count"}
 
 
 @dataclass(frozen=True)
@@ -109,7 +110,7 @@ def _get_outlet_statistics(
 
 def _count_distinct_customers(records: QuerySet[Any], measures: Measures) -> Figures:
     """A customer who used two outlets is in both rows, but counts once in the total."""
-    distinct = {name: measure for name, measure in measures.items() if measure.distinct}
+    distinct = {name: measure for name, measure in measures.items() if name in DISTINCT_NAMES}
     return records.aggregate(**distinct) if distinct else {}
 
 

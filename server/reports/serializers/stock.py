@@ -24,7 +24,7 @@ class StockReportTotalsSerializer(MovementFiguresSerializer):
 
 
 class ReportProductSerializer(ApiSerializer):
-    product_id = serializers.UUIDField()
+    product_id = serializers.UUIDField(source="id")
     name = serializers.CharField()
     category = serializers.ChoiceField(Category.choices)
     unit = serializers.CharField()
