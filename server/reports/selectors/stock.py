@@ -16,7 +16,7 @@ from reports.periods import DateRange, Period
 from reports.selectors.aggregation import Figures, Measures, aggregate_by, sum_figures, use_snapshot
 from reports.selectors.scope import Scope, get_scope, list_movements
 from reports.selectors.trend import Trend, get_trend
-from stock.models import REASONS_BY_TYPE, Category, MovementReason, MovementType, Product
+from stock.models import REASONS_BY_TYPE, Category, Item, MovementReason, MovementType, Product
 
 BEST_SELLER_COUNT = 10
 
@@ -63,25 +63,16 @@ def get_stock_report(*, outlet_id: UUID | None, period: Period) -> StockReport:
 
 
 def _list_product_rows(scope: Scope, period: Period) -> list[Row]:
-    """Return, by name, the products that had stock or movements in `period`.
-
-    Quantities are worked back from the current one, since a recent period has few later movements.
-    """
-    later_dates = DateRange(period.end_date + timedelta(days=1), date.max)
-    later = _aggregate_by_product(scope, later_dates, {"change": Sum("quantity_delta")})
-    during = _aggregate_by_product(scope, period, PRODUCT_MEASURES)
+    """Return, by name, the products that had stock or movements in `period`."""
+    closing_quantities = _get_closing_quantities(scope, period)
+    figures_by_product = _aggregate_by_product(scope, period, PRODUCT_MEASURES)
     no_movements = dict.fromkeys(PRODUCT_MEASURES, 0)
-    products = (
-        Product.objects.filter(items__outlet_id__in=scope.outlet_ids)
-        .annotate(current_quantity=Sum("items__quantity"))
-        .order_by(Lower("name"), "category", "unit")
-        .values("id", "name", "category", "unit", "current_quantity")
-    )
+    products = Product.objects.order_by(Lower("name"), "category", "unit")
 
     rows = []
-    for product in products:
-        figures = during.get(product["id"], no_movements)
-        closing = product["current_quantity"] - later.get(product["id"], {"change": 0})["change"]
+    for product in products.values("id", "name", "category", "unit"):
+        figures = figures_by_product.get(product["id"], no_movements)
+        closing = closing_quantities.get(product["id"], 0)
         if closing or any(figures.values()):
             change = (
                 figures["in_quantity"] - figures["out_quantity"] + figures["correction_quantity"]
@@ -89,6 +80,17 @@ def _list_product_rows(scope: Scope, period: Period) -> list[Row]:
             quantities = {"opening_quantity": closing - change, "closing_quantity": closing}
             rows.append({**product, **figures, **quantities})
     return rows
+
+
+def _get_closing_quantities(scope: Scope, period: Period) -> dict[UUID, int]:
+    """Subtract later movements from the current quantity: a recent period has few of them."""
+    items = Item.objects.filter(outlet_id__in=scope.outlet_ids)
+    quantities = dict(items.values_list("product").annotate(Sum("quantity")))
+    later_dates = DateRange(period.end_date + timedelta(days=1), date.max)
+    later_changes = _aggregate_by_product(scope, later_dates, {"change": Sum("quantity_delta")})
+    for product_id, figures in later_changes.items():
+        quantities[product_id] -= figures["change"]
+    return quantities
 
 
 def _aggregate_by_product(
