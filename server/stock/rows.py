@@ -1,20 +1,27 @@
 """JSON rows of items and products.
 
 These lists come whole, so they are built from `values_list`: a serializer per row is many times
-slower. Tests compare the rows with the serializers that describe them in the schema.
+slower. PostgreSQL formats ids and timestamps, because constructing UUID and datetime objects
+would take most of the remaining time.
+
+Tests compare the rows with the serializers that describe them in the schema.
 """
 
 from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet, TextField
+from django.db.models import F, Func, QuerySet, TextField, Value
 from django.db.models.functions import Cast, Lower
+from django.db.models.lookups import IsNull
 
 from stock.models import Item, Product
 from stock.photo_paths import get_photo_urls
 
 Row = dict[str, Any]
+
+# Django sets the time zone of each connection to UTC.
+ISO_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
 
 
 def build_item_rows(items: QuerySet[Item]) -> list[Row]:
@@ -30,9 +37,9 @@ def build_item_rows(items: QuerySet[Item]) -> list[Row]:
         _cast_to_text("product__photo_id"),
         "quantity",
         "low_threshold",
-        "archived_at",
-        "last_counted_at",
-        "updated_at",
+        IsNull(F("archived_at"), False),
+        _format_timestamp("last_counted_at"),
+        _format_timestamp("updated_at"),
     )
     return [
         {
@@ -47,7 +54,7 @@ def build_item_rows(items: QuerySet[Item]) -> list[Row]:
             **get_photo_urls(photo_id),
             "quantity": quantity,
             "lowThreshold": low_threshold,
-            "archived": archived_at is not None,
+            "archived": is_archived,
             "lastCountedAt": last_counted_at,
             "updatedAt": updated_at,
         }
@@ -63,7 +70,7 @@ def build_item_rows(items: QuerySet[Item]) -> list[Row]:
             photo_id,
             quantity,
             low_threshold,
-            archived_at,
+            is_archived,
             last_counted_at,
             updated_at,
         ) in values
@@ -119,5 +126,8 @@ def _group_stock_rows_by_product() -> defaultdict[str, list[Row]]:
 
 
 def _cast_to_text(uuid_field: str) -> Cast:
-    # Constructing UUID objects would be the largest cost of a long list.
     return Cast(uuid_field, TextField())
+
+
+def _format_timestamp(field: str) -> Func:
+    return Func(field, Value(ISO_TIMESTAMP_FORMAT), function="to_char", output_field=TextField())

@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -23,6 +24,14 @@ def test_rows_equal_the_output_of_their_schema_serializer(admin_api, item, path,
 
     assert len(rows) == 2
     assert [serializer(serializer.parse(row)).data for row in rows] == rows
+
+
+def test_item_row_has_timestamps_in_utc(admin_api):
+    item = ItemFactory(last_counted_at=datetime(2027, 1, 31, 16, 5, 9, 120, tzinfo=UTC))
+
+    row = admin_api.get(f"/items/{item.id}").json()
+
+    assert row["lastCountedAt"] == "2027-01-31T16:05:09.000120Z"
 
 
 def test_product_totals_its_outlets_for_an_admin(admin_api, item, other_outlet):
