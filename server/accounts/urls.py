@@ -12,4 +12,5 @@ urlpatterns = [
     path("staff/<uuid:staff_id>", staff.StaffDetailView.as_view()),
     path("staff/<uuid:staff_id>/invitation", staff.InvitationView.as_view()),
     path("set-password", set_password.handle_set_password, name="set-password"),
+    path("fonts/inter-latin.woff2", set_password.get_font),
 ]

@@ -93,13 +93,19 @@ LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {"redacting": {"()": "core.request_logging.RedactingFormatter"}},
+    "filters": {
+        "has_traceback": {
+            "()": "django.utils.log.CallbackFilter",
+            "callback": lambda record: record.exc_info,
+        }
+    },
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["stderr"], "level": "WARNING"},
     "loggers": {
         "core.request_logging": {"level": "INFO"},
         "django": {"handlers": [], "level": "INFO"},
-        # Below these levels, both repeat the request log with the raw URL.
-        "django.request": {"level": "ERROR"},
+        # Tracebacks aside, both repeat the request log with the raw URL.
+        "django.request": {"filters": ["has_traceback"]},
         "django.server": {"handlers": [], "level": "CRITICAL"},
         "gunicorn.error": {"handlers": [], "propagate": True},
     },

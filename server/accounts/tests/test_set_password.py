@@ -92,6 +92,10 @@ def test_page_keeps_its_url_from_referrers_and_caches(client, link):
     assert "no-store" in response["Cache-Control"]
 
 
+def test_font_is_served_without_a_token(client):
+    assert client.get("/fonts/inter-latin.woff2").content[:4] == b"wOF2"
+
+
 def test_code_is_not_logged(client, link, caplog):
     client.get(link)
     post_password_form(link, "kopi")

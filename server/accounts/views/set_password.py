@@ -2,14 +2,15 @@
 
 import logging
 from http import HTTPStatus
+from pathlib import Path
 
 from django.core.exceptions import ValidationError
 from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
-from django.views.decorators.cache import never_cache
+from django.views.decorators.cache import cache_control, never_cache
 from django.views.decorators.csrf import csrf_exempt
-from django.views.decorators.http import require_http_methods
+from django.views.decorators.http import require_http_methods, require_safe
 
 from accounts.forms import SetPasswordForm
 from accounts.models import Staff
@@ -17,8 +18,10 @@ from accounts.services import set_password_with_code
 from accounts.services.password_codes import get_staff_by_code
 
 CONTENT_SECURITY_POLICY = (
-    "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; base-uri 'none'"
+    "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; "
+    "form-action 'self'; base-uri 'none'"
 )
+FONT_PATH = Path(__file__).resolve().parent.parent / "fonts" / "inter-latin.woff2"
 
 logger = logging.getLogger(__name__)
 
@@ -39,6 +42,12 @@ def handle_set_password(request: HttpRequest) -> HttpResponse:
         )
     response["Content-Security-Policy"] = CONTENT_SECURITY_POLICY
     return response
+
+
+@require_safe
+@cache_control(public=True, max_age=30 * 24 * 60 * 60)
+def get_font(request: HttpRequest) -> HttpResponse:
+    return HttpResponse(FONT_PATH.read_bytes(), content_type="font/woff2")
 
 
 def _process_form(request: HttpRequest) -> HttpResponse:

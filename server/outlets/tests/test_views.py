@@ -1,3 +1,6 @@
+import pytest
+
+
 def test_admin_creates_an_active_outlet(admin_api):
     response = admin_api.post("/outlets", {"name": "  Outlet   A "})
 
@@ -40,3 +43,44 @@ def test_rate_keeps_two_decimals(admin_api):
     response = admin_api.patch("/settings", {"pointsPerRinggit": 1.15})
 
     assert response.json()["pointsPerRinggit"] == 1.15
+
+
+def test_admin_reactivates_an_outlet(admin_api, outlet):
+    admin_api.patch(f"/outlets/{outlet.id}", {"active": False})
+
+    response = admin_api.patch(f"/outlets/{outlet.id}", {"active": True})
+
+    assert response.json()["active"] is True
+
+
+def test_renaming_to_another_outlets_name_returns_409(admin_api, outlet, other_outlet):
+    response = admin_api.patch(f"/outlets/{outlet.id}", {"name": "cheras"})
+
+    assert response.json()["code"] == "outlet_exists"
+
+
+def test_worker_lists_all_outlet_names(worker_api, other_outlet):
+    rows = worker_api.get("/outlets").json()["results"]
+
+    assert [row["name"] for row in rows] == ["Bangsar", "Cheras"]
+
+
+def test_worker_cannot_change_settings(worker_api):
+    assert worker_api.patch("/settings", {"pointsPerRinggit": 2}).status_code == 403
+
+
+@pytest.mark.parametrize("rate", [0, 100.01, 1.005, "NaN"])
+def test_invalid_rate_returns_400(admin_api, rate):
+    assert admin_api.patch("/settings", {"pointsPerRinggit": rate}).status_code == 400
+
+
+def test_default_threshold_can_be_zero(admin_api):
+    response = admin_api.patch("/settings", {"defaultLowThreshold": 0})
+
+    assert response.json()["defaultLowThreshold"] == 0
+
+
+@pytest.mark.parametrize(("path", "expected_count"), [("/outlets", 3), ("/settings", 4)])
+def test_read_query_count(worker_api, django_assert_num_queries, path, expected_count):
+    with django_assert_num_queries(expected_count):
+        worker_api.get(path)

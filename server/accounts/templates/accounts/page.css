@@ -1,8 +1,16 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url(fonts/inter-latin.woff2) format('woff2');
+}
+
 :root {
   color-scheme: light dark;
   --page: #1b2a4a;
   --on-page: #ffffff;
   --brand: #1565c0;
+  --brand-star: #fbbf24;
   --primary: #1565c0;
   --on-primary: #ffffff;
   --surface: #ffffff;
@@ -70,8 +78,15 @@ svg {
 }
 
 header svg {
+  width: 72px;
+  height: 72px;
+  padding: 0;
   border-radius: 20px;
   background: var(--brand);
+}
+
+.star {
+  fill: var(--brand-star);
 }
 
 svg.success {
@@ -97,6 +112,7 @@ main {
 
 h1 {
   font-size: 22px;
+  line-height: 1.25;
 }
 
 p {
@@ -141,7 +157,11 @@ input[aria-invalid]:focus-visible {
 
 :focus-visible {
   outline: 2px solid var(--primary);
-  outline-offset: 1px;
+  outline-offset: 2px;
+}
+
+input:focus-visible {
+  outline-offset: -1px;
 }
 
 .hint p {
