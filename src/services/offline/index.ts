@@ -1,0 +1,16 @@
+export { getCurrentTime, stampOccurrence } from './clock';
+export {
+  discardWrite,
+  failWrite,
+  MAX_SERVER_ERROR_COUNT,
+  redirectDependents,
+  retryWrite,
+  takeOverWrites,
+} from './failedWrites';
+export { markQueriesStale, queryClient, updateCachedQueries } from './queryClient';
+export { CACHE_KEY_PREFIX } from './queryPersistence';
+export { findWrite, resolveRecordId } from './queueStorage';
+export { submitWrite, submitWrites } from './submitWrite';
+export { getUnacknowledgedRecordIds, keepUnacknowledgedRows } from './unacknowledged';
+export { findDependents, isWaiting } from './writes';
+export type { QueuedWrite, ResponseHandlers, WriteKind, WriteRequest } from './writes';

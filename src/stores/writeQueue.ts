@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+import type { QueuedWrite } from '../services/offline/writes';
+
+interface WriteQueueState {
+  /** Every stored write on this phone, whoever made it, in sending order. */
+  writes: QueuedWrite[];
+  /** Maps an id that this phone generated to the id of the record that already existed. */
+  recordIdAliases: Record<string, string>;
+}
+
+/** A mirror of the stored queue. Only `services/offline/queueStorage` changes it. */
+export const useWriteQueueStore = create<WriteQueueState>(() => ({
+  writes: [],
+  recordIdAliases: {},
+}));

@@ -1,0 +1,21 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Lets validation, storage and mocked requests finish inside act(). */
+export async function flushUpdates(): Promise<void> {
+  await act(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
+}
+
+/** Presses the topmost control with this role and name, once it appears. */
+export async function press(
+  name: string | RegExp,
+  role: 'button' | 'tab' | 'radio' | 'checkbox' | 'menuitem' = 'button',
+): Promise<void> {
+  const [topmost] = (await screen.findAllByRole(role, { name })).reverse();
+  if (topmost) fireEvent.press(topmost);
+  await flushUpdates();
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}
