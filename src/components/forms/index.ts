@@ -1,0 +1,12 @@
+export { CheckboxField } from './CheckboxField';
+export { EmailField } from './EmailField';
+export { FieldRow } from './FieldRow';
+export { FormSheet } from './FormSheet';
+export { PasswordField } from './PasswordField';
+export { PickerOverlay } from './PickerOverlay';
+export { ResultPreview } from './ResultPreview';
+export { SelectField } from './SelectField';
+export { StepperField } from './StepperField';
+export { SubmitArea } from './SubmitArea';
+export { TextField } from './TextField';
+export { useForm, type Form, type FormSuccess } from './useForm';

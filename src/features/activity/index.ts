@@ -1,0 +1,4 @@
+export { ActivityScreen } from './screens/ActivityScreen';
+
+export const activityScreens = {};
+export const activitySheets = {};

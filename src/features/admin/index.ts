@@ -1,0 +1,4 @@
+export { AdminScreen } from './screens/AdminScreen';
+
+export const adminScreens = {};
+export const adminSheets = {};

@@ -1,0 +1,10 @@
+export { CustomersScreen } from './screens/CustomersScreen';
+
+export const customersScreens = {};
+export const customersSheets = {};
+
+export const customerResponseHandlers = {
+  registerCustomer() {},
+  logVisit() {},
+  createPointsEntry() {},
+};

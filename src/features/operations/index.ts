@@ -1,0 +1,2 @@
+export const operationsScreens = {};
+export const operationsSheets = {};

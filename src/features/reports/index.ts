@@ -1,0 +1,4 @@
+export { ReportsScreen } from './screens/ReportsScreen';
+
+export const reportsScreens = {};
+export const reportsSheets = {};
