@@ -1,11 +1,11 @@
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import UTC, datetime
 from functools import partial
 from typing import Any
 from uuid import UUID
 
 from django.core.files import File
-from django.db import transaction
+from django.db import connection, transaction
 from django.utils import timezone
 
 from accounts.models import Staff
@@ -13,7 +13,7 @@ from customers.models import Customer, PointsEntry, PointsEntryType
 from imports.customers.birthdays import is_month_first_file
 from imports.customers.parsing import CUSTOMER_SCHEMA, CustomerRecord, parse_customer
 from imports.errors import Column, SkipCode
-from imports.files.decoding import read_csv_text
+from imports.files.decoding import read_sheets
 from imports.files.headings import select_headings
 from imports.files.table import Row, find_table
 from imports.results import ImportResult
@@ -21,6 +21,8 @@ from outlets.selectors import get_active_outlet, list_outlets
 
 BATCH_SIZE = 2_000
 OPENING_POINTS_REASON = "Opening balance (import)"
+# Keeps an import from displacing active customers in the size-limited offline directory.
+NEVER_ACTIVE_AT = datetime(1970, 1, 1, tzinfo=UTC)
 
 
 def import_customers(
@@ -29,7 +31,7 @@ def import_customers(
     """Create the file's valid customers whose phone is not registered, in one transaction."""
     now = timezone.now()
     get_active_outlet(outlet_id, occurred_at=now)
-    table = find_table(read_csv_text(file), CUSTOMER_SCHEMA)
+    table = find_table(read_sheets(file), CUSTOMER_SCHEMA)
     headings = select_headings(table.headings, store=None)
     result = ImportResult[CustomerRecord](Column.PHONE, table.list_ignored_headings(headings))
     candidates = _parse_candidates(table.read_rows(headings), outlet_id, result)
@@ -37,6 +39,7 @@ def import_customers(
     # Parallel imports insert in the same order, so they cannot deadlock on the phone index.
     phones = sorted(candidates)
     with transaction.atomic():
+        _disable_constraint_deferral()
         for start in range(0, len(phones), BATCH_SIZE):
             batch = phones[start : start + BATCH_SIZE]
             new_phones = set(batch).difference(
@@ -71,6 +74,16 @@ def _parse_candidates(
         else:
             candidates[record.phone] = (row, record)
     return candidates
+
+
+def _disable_constraint_deferral() -> None:
+    """Check foreign keys after each statement of this transaction, not at its commit.
+
+    Each call of the customer trigger aborts a subtransaction, which scans all deferred checks,
+    so with deferral the time grows with the square of the row count.
+    """
+    with connection.cursor() as cursor:
+        cursor.execute("SET CONSTRAINTS ALL IMMEDIATE")
 
 
 def _insert_customers(
@@ -114,4 +127,10 @@ def _build_customer(record: CustomerRecord, *, staff: Staff, now: datetime) -> C
         is_imported=True,
         created_by_id=staff.id,
         occurred_at=now,
+        created_at=now,
+        updated_at=now,
+        last_active_at=NEVER_ACTIVE_AT,
+        # A trigger sets it. A literal in place of the database default lets `bulk_create` send
+        # one array a column, which is much faster.
+        transaction_id=0,
     )

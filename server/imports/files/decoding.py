@@ -19,16 +19,20 @@ CONVERSION_TIMEOUT_SECONDS = 10
 ADJACENT_NON_ASCII_PATTERN = re.compile(rb"[\x80-\xff]{2}")
 
 
-def read_csv_text(file: "File[Any]") -> str:
+def read_sheets(file: "File[Any]") -> list[str]:
+    """Return the CSV text of each worksheet. A CSV file has one."""
     content = file.read(MAX_IMPORT_BYTES + 1)
     if len(content) > MAX_IMPORT_BYTES:
         raise _build_too_large_error(f"The file exceeds the limit of {MAX_IMPORT_BYTES} bytes.")
     if content.startswith(WORKBOOK_SIGNATURES):
-        content = _convert_workbook(content)
+        return _decode_text(_convert_workbook(content)).split(xlsx_converter.SHEET_SEPARATOR)
+    return [_decode_text(content)]
 
+
+def _decode_text(content: bytes) -> str:
     for encoding in _list_encodings(content):
         try:
-            text: str = content.decode(encoding)
+            text = content.decode(encoding)
         except UnicodeDecodeError:
             continue
         if "\0" not in text:

@@ -2,7 +2,7 @@
 
 import csv
 import re
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from itertools import chain, islice
 
@@ -13,6 +13,7 @@ from imports.files.headings import MAX_COLUMN_COUNT, Heading, HeadingSchema
 
 DELIMITERS = ",;\t|"
 MAX_HEADING_ROW_NUMBER = 50
+MAX_LINE_LENGTH = 100_000
 # io.StringIO would copy the text at four bytes a character.
 LINE_PATTERN = re.compile(r"[^\r\n]*(?:\r\n?|\n)|[^\r\n]+")
 FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|(REF|VALUE|DIV/0|NUM|NULL|SPILL|CALC)!)")
@@ -90,15 +91,16 @@ class Table:
             raise _build_unclosed_quote_error(number)
 
 
-def find_table(text: str, schema: HeadingSchema) -> Table:
-    """Return the table of the delimiter and row that give the most recognised headings."""
+def find_table(sheets: Iterable[str], schema: HeadingSchema) -> Table:
+    """Return the table of the first sheet, delimiter and row with the most known headings."""
     candidates = (
         Table(text, delimiter, number, cells, headings)
+        for text in sheets
         for delimiter in DELIMITERS
         for number, cells in enumerate(_read_first_records(text, delimiter), start=1)
         if (headings := schema.match_row(cells))
     )
-    table = max(candidates, key=_score_table, default=None)
+    table = max(candidates, key=lambda candidate: len(candidate.headings), default=None)
     if table is None:
         raise FileError(
             FileErrorCode.NO_HEADING_ROW,
@@ -106,10 +108,6 @@ def find_table(text: str, schema: HeadingSchema) -> Table:
             f"{schema.required_column.value} column.",
         )
     return table
-
-
-def _score_table(table: Table) -> tuple[int, int]:
-    return len(table.headings), -table.heading_row_number
 
 
 def _read_first_records(text: str, delimiter: str) -> Iterator[list[str]]:
@@ -122,8 +120,18 @@ def _read_first_records(text: str, delimiter: str) -> Iterator[list[str]]:
 
 def _create_reader(text: str, delimiter: str) -> Iterator[list[str]]:
     """The last record is empty, unless an unclosed quote has consumed the appended line."""
-    lines = (match[0] for match in LINE_PATTERN.finditer(text))
-    return csv.reader(chain(lines, ["\n"]), delimiter=delimiter, skipinitialspace=True)
+    lines = chain(_split_lines(text), ["\n"])
+    return csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+
+
+def _split_lines(text: str) -> Iterator[str]:
+    for match in LINE_PATTERN.finditer(text):
+        if len(match[0]) > MAX_LINE_LENGTH:
+            raise FileError(
+                FileErrorCode.UNREADABLE_FILE,
+                f"A line exceeds the limit of {MAX_LINE_LENGTH} characters.",
+            )
+        yield match[0]
 
 
 def _clean_cell(cell: str) -> str:

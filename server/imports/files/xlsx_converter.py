@@ -21,6 +21,8 @@ from python_calamine import (
 MAX_MEMORY_BYTES = 180 * 1024 * 1024
 MAX_OUTPUT_BYTES = 20 * 1024 * 1024
 UNREADABLE_EXIT_CODE = 3
+# A noncharacter, which XML does not allow in a cell.
+SHEET_SEPARATOR = "\uffff"
 # Excel keeps 15 significant digits, so a longer number has already lost some.
 MAX_EXACT_NUMBER = 10**15
 
@@ -38,17 +40,17 @@ def format_cell(value: object) -> str:
     return str(value)
 
 
-def write_first_sheet(workbook: CalamineWorkbook) -> None:
-    """Write the first visible worksheet that has cells, keeping its row numbers."""
-    for metadata in workbook.sheets_metadata:
-        if metadata.typ != SheetTypeEnum.WorkSheet or metadata.visible != SheetVisibleEnum.Visible:
-            continue
-        sheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=False)
-        if sheet.start is not None:
-            with TextIOWrapper(sys.stdout.buffer, encoding="utf-8-sig", newline="") as output:
-                rows = sheet.iter_rows(preserve_errors=True)
-                csv.writer(output).writerows(map(format_cell, row) for row in rows)
-            return
+def write_sheets(workbook: CalamineWorkbook) -> None:
+    """Write each visible worksheet, keeping its row numbers, followed by `SHEET_SEPARATOR`."""
+    with TextIOWrapper(sys.stdout.buffer, encoding="utf-8-sig", newline="") as output:
+        for metadata in workbook.sheets_metadata:
+            is_worksheet = metadata.typ == SheetTypeEnum.WorkSheet
+            if not is_worksheet or metadata.visible != SheetVisibleEnum.Visible:
+                continue
+            sheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=False)
+            rows = sheet.iter_rows(preserve_errors=True)
+            csv.writer(output).writerows(map(format_cell, row) for row in rows)
+            output.write(SHEET_SEPARATOR)
 
 
 def main() -> None:
@@ -58,8 +60,11 @@ def main() -> None:
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_AS, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
     try:
-        write_first_sheet(CalamineWorkbook.from_filelike(BytesIO(sys.stdin.buffer.read())))
-    except CalamineError:
+        write_sheets(CalamineWorkbook.from_filelike(BytesIO(sys.stdin.buffer.read())))
+    except CalamineError as error:
+        # calamine has no exception class for its own size limit.
+        if "limit exceeded" in str(error):
+            raise
         sys.exit(UNREADABLE_EXIT_CODE)
 
 

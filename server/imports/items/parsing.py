@@ -13,6 +13,7 @@ from stock.barcodes import normalize_barcode
 from stock.models import MAX_BARCODE_LENGTH, MAX_UNIT_LENGTH, Category
 
 DEFAULT_UNIT = "pcs"
+TOTAL_ROW_LABELS = frozenset({"total", "subtotal", "grandtotal", "jumlah", "合计", "总计"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,6 +59,8 @@ def parse_item(
     name = parse_text(row, Column.NAME, max_length=MAX_NAME_LENGTH)
     if name is None:
         raise RowError(RowErrorCode.REQUIRED, Column.NAME)
+    if normalize_label(name) in TOTAL_ROW_LABELS and not row.get_cell(Column.CATEGORY):
+        raise RowError(RowErrorCode.INVALID_VALUE, Column.NAME)
     low_threshold = parse_integer(row, Column.LOW_THRESHOLD, maximum=MAX_ITEM_QUANTITY)
     return ItemRecord(
         row_number=row.number,

@@ -11,7 +11,7 @@ from django.utils import timezone
 from accounts.models import Staff
 from core.errors import ConflictError, ErrorCode
 from imports.errors import Column, FileError, FileErrorCode, RowErrorCode, SkipCode
-from imports.files.decoding import read_csv_text
+from imports.files.decoding import read_sheets
 from imports.files.headings import select_headings
 from imports.files.table import Row, find_table
 from imports.items.columns import ITEM_SCHEMA
@@ -56,7 +56,7 @@ def import_items(
 ) -> ItemImportResult:
     """Create the file's valid items that the outlet lacks, in one transaction."""
     outlet = get_active_outlet(outlet_id, occurred_at=timezone.now())
-    table = find_table(read_csv_text(file), ITEM_SCHEMA)
+    table = find_table(read_sheets(file), ITEM_SCHEMA)
     stores = table.list_stores()
     selected_store = _select_store(stores, requested_store=store, outlet_name=outlet.name)
     headings = select_headings(table.headings, store=selected_store)

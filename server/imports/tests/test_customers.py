@@ -37,6 +37,24 @@ def test_imported_customer_is_not_counted_as_a_registration(admin_api, outlet):
     assert admin_api.get("/activity").json()["registrationCount"] == 0
 
 
+def test_directory_changes_include_an_imported_customer(admin_api, outlet, transactional_db):
+    cursor = admin_api.get("/customers/directory").json()["cursor"]
+    post_import(admin_api, "customers", AMINAH_FILE, outlet)
+
+    directory = admin_api.get("/customers/directory", {"since": cursor}).json()
+
+    assert (directory["isFull"], [row[2] for row in directory["rows"]]) == (False, ["Aminah"])
+
+
+def test_imported_customers_rank_below_active_ones(admin_api, outlet):
+    CustomerFactory(name="Ali")
+    post_import(admin_api, "customers", AMINAH_FILE, outlet)
+
+    results = admin_api.post("/customers/search", {"query": ""}).json()["results"]
+
+    assert [customer["name"] for customer in results] == ["Ali", "Aminah"]
+
+
 def test_dry_run_stores_nothing(admin_api, outlet):
     response = post_import(admin_api, "customers", AMINAH_FILE, outlet, dryRun=True)
 
@@ -137,7 +155,7 @@ def test_customer_registered_during_the_import_is_skipped(admin_api, outlet, mon
     assert not PointsEntry.objects.exists()
 
 
-@pytest.mark.parametrize(("row_count", "expected_query_count"), [(1, 10), (2001, 14)])
+@pytest.mark.parametrize(("row_count", "expected_query_count"), [(1, 11), (2001, 15)])
 def test_query_count_grows_by_batch(
     admin_api, outlet, django_assert_num_queries, row_count, expected_query_count
 ):

@@ -123,8 +123,9 @@ def test_xlsx_barcode_with_lost_digits_is_refused(admin_api, outlet):
     assert list_errors(response) == [(2, "barcode", "scientific_notation")]
 
 
-def test_empty_and_hidden_worksheets_are_passed_over(admin_api, outlet):
-    workbook = create_workbook([])
+def test_cover_empty_and_hidden_worksheets_are_ignored(admin_api, outlet):
+    workbook = create_workbook([["Stock list"]])
+    workbook.create_sheet("Empty")
     for title, state in [("Hidden", "hidden"), ("Shown", "visible")]:
         sheet = workbook.create_sheet(title)
         sheet.sheet_state = state
@@ -136,9 +137,10 @@ def test_empty_and_hidden_worksheets_are_passed_over(admin_api, outlet):
     assert list_created(response, "name") == ["Shown"]
 
 
-def test_worksheet_that_expands_past_the_limits_returns_413(admin_api, outlet):
+@pytest.mark.parametrize("last_cell", ["ALL30000", "XFD1048576"])
+def test_worksheet_that_expands_past_the_limits_returns_413(admin_api, outlet, last_cell):
     workbook = create_workbook([["Name", "Category"]])
-    workbook.active["ALL30000"] = "x"
+    workbook.active[last_cell] = "x"
 
     response = post_import(admin_api, "items", save_workbook(workbook), outlet)
 
@@ -164,6 +166,7 @@ def test_file_over_50000_rows_returns_413(admin_api, outlet):
         (b"Tiger,Beer,5\n", {"reason": "no_heading_row"}),
         (b"Name,Phone\nAminah,0123456789\n", {"reason": "no_heading_row"}),
         (b"Name,Category\nTi\x00ger,Beer\n", {"reason": "unreadable_file"}),
+        (b"Name,Qty\n" + b"," * 100001, {"reason": "unreadable_file"}),
         (b"PK\x03\x04truncated", {"reason": "unreadable_file"}),
         (b"Name,Qty,QTY\nA,1,2\n", {"reason": "duplicate_heading", "heading": "QTY"}),
         (b'Name,Qty\nA,1\n"B,2\nC,3\n', {"reason": "unclosed_quote", "rowNumber": 3}),

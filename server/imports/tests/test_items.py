@@ -93,6 +93,7 @@ def test_existing_product_is_linked_and_gains_its_missing_barcode(admin_api, out
     [
         (",Beer,,,1", "name", "required"),
         (f"{'x' * 61},Beer,,,1", "name", "too_long"),
+        ("Total,,,,9", "name", "invalid_value"),
         ("#REF!,Beer,,,1", "name", "invalid_value"),
         ("Anchor,Beer,,,-11.000", "quantity", "negative_number"),
         ("Anchor,Beer,,,2.5", "quantity", "fractional_number"),
