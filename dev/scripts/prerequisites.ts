@@ -33,7 +33,7 @@ export async function requireFreePort(port: number, variableName: string): Promi
 }
 
 export function findChromium(): string {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
     : CHROMIUM_COMMANDS.flatMap((command) =>
