@@ -1,5 +1,6 @@
 export { CheckboxField } from './CheckboxField';
 export { EmailField } from './EmailField';
+export { FieldError } from './FieldError';
 export { FieldRow } from './FieldRow';
 export { FormSheet } from './FormSheet';
 export { PasswordField } from './PasswordField';

@@ -9,6 +9,7 @@ import { ApiError } from '../../services/api/errors';
 import { useDevice } from '../../services/device';
 import { askConfirmation } from '../feedback/ConfirmDialog';
 import { useToast } from '../feedback/Toast';
+import { FieldError } from './FieldError';
 
 export interface FormSuccess {
   /** The toast's text. */
@@ -22,7 +23,10 @@ export interface FormSuccess {
 interface FormOptions<Values> {
   initialValues: Values;
   schema: AnyObjectSchema;
-  /** Throw to show an error and keep the input. Return null to stay open without one. */
+  /**
+   * Throw to show an error and keep the input: a `FieldError` beside its field, anything else above
+   * the button. Return null to stay open without one.
+   */
   onSubmit: (values: Values) => Promise<FormSuccess | null>;
   asksBeforeDiscard?: boolean;
 }
@@ -71,7 +75,8 @@ export function useForm<Values extends FormikValues>({
       if (success.leave) success.leave();
       else navigation.goBack();
     } catch (error) {
-      if (!(error instanceof ApiError)) crashReporter.reportError(error);
+      const isExpected = error instanceof ApiError || error instanceof FieldError;
+      if (!isExpected) crashReporter.reportError(error);
       haptics.notifyError();
       setSubmitError(error);
     }
@@ -104,6 +109,13 @@ export function useForm<Values extends FormikValues>({
     void formik.setFieldValue(name, value);
   };
 
+  const fieldError = submitError instanceof FieldError ? submitError : null;
+
+  function getFieldError(name: string): string | undefined {
+    if (fieldError?.fieldName === name) return fieldError.userMessage;
+    return formik.submitCount > 0 ? formik.getFieldMeta(name).error : undefined;
+  }
+
   return {
     values: formik.values,
     setValue,
@@ -111,10 +123,10 @@ export function useForm<Values extends FormikValues>({
     bindField: (name) => ({
       value: formik.values[name],
       onChange: (value) => setValue(name, value),
-      error: formik.submitCount > 0 ? formik.getFieldMeta(name).error : undefined,
+      error: getFieldError(name),
     }),
     submitError,
-    submitErrorMessage: submitError ? describeError(submitError) : null,
+    submitErrorMessage: submitError && !fieldError ? describeError(submitError) : null,
     isSubmitting: formik.isSubmitting,
     submit: () => void submit(),
   };
