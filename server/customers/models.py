@@ -70,6 +70,9 @@ class Customer(OccurredRecord):
             models.Index(fields=["first_outlet", "local_date"], name="customer_outlet_date"),
             models.Index(fields=["last_active_at", "id"], name="customer_last_active"),
             models.Index(
+                fields=["id"], condition=Q(anonymized_at__isnull=False), name="customer_anonymized"
+            ),
+            models.Index(
                 fields=["birth_month", "birth_day", "id"],
                 include=["first_outlet"],
                 name="customer_birthday",
@@ -141,6 +144,11 @@ class Visit(OccurredRecord):
                 include=["customer", "spend_sen", "points_earned", "is_cross_outlet", "voided_at"],
                 name="visit_outlet_date",
             ),
+            models.Index(
+                fields=["outlet", "local_date"],
+                condition=Q(voided_at__isnull=False),
+                name="visit_voided_outlet_date",
+            ),
         ]
 
     def __str__(self) -> str:
@@ -174,10 +182,12 @@ class PointsEntry(OccurredRecord):
             models.CheckConstraint(condition=~Q(points=0), name="entry_points_nonzero"),
         ]
         indexes = [
+            # Reports read earned points from the visits.
             models.Index(
                 fields=["outlet", "local_date"],
-                include=["customer", "type", "points"],
-                name="entry_outlet_date",
+                include=["id", "customer", "staff", "type", "points"],
+                condition=~Q(type=PointsEntryType.EARN) & Q(reversal_of=None),
+                name="entry_non_earn_outlet_date",
             )
         ]
 

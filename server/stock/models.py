@@ -127,6 +127,12 @@ class StockMovement(OccurredRecord):
                 name="movement_outlet_date",
             ),
             models.Index(fields=["item", "occurred_at"], name="movement_item_time"),
+            models.Index(
+                fields=["outlet", "local_date"],
+                include=["staff", "quantity_delta"],
+                condition=Q(type=MovementType.CORRECTION, is_late_offset=False),
+                name="correction_outlet_date",
+            ),
         ]
 
     def __str__(self) -> str:
