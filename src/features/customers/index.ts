@@ -1,6 +1,14 @@
-export { CustomersScreen } from './screens/CustomersScreen';
+import { CustomerDetailScreen } from './screens/CustomerDetailScreen';
 
-export const customersScreens = {};
+export { CustomersScreen } from './screens/CustomersScreen';
+export {
+  describeCustomerWrite,
+  isCustomerWrite,
+  openCustomerWriteEditor,
+} from './utils/customerWrites';
+export { getCustomerDisplayName } from './utils/displayName';
+
+export const customersScreens = { CustomerDetail: CustomerDetailScreen };
 export const customersSheets = {};
 
 export const customerResponseHandlers = {
