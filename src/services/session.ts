@@ -39,8 +39,10 @@ export async function signIn(
 }
 
 export async function signOut(device: DeviceServices): Promise<void> {
+  // The request leaves after the session has ended, so it names the token itself.
+  const headers = { Authorization: `Bearer ${getSession()?.token}` };
   // Signing out must work offline. The server then drops the token when it expires.
-  api.logout().catch(rethrowUnexpectedError);
+  api.logout({ headers }).catch(rethrowUnexpectedError);
   await endSession(device, { hasExpired: false });
 }
 

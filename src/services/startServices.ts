@@ -9,8 +9,10 @@ import { configureHttpClient } from './api/httpClient';
 import type { DeviceServices } from './device';
 import { loadClock, recordServerTime } from './offline/clock';
 import { startConnectivityMonitor } from './offline/connectivity';
-import { closeQueryCache } from './offline/queryPersistence';
+import { loadLastSyncTime, recordSync } from './offline/lastSync';
+import { closeQueryCache, flushQueryCache } from './offline/queryPersistence';
 import { loadQueue } from './offline/queueStorage';
+import { replayResponses } from './offline/responses';
 import { startSender } from './offline/sender';
 import type { ResponseHandlers } from './offline/writes';
 import { endSession, formatStaffAccess, refreshProfile, restoreSession } from './session';
@@ -28,8 +30,14 @@ export async function startServices({
   responseHandlers,
 }: ServiceOptions): Promise<() => void> {
   const { crashReporter, connectivity } = device;
-  await Promise.all([loadClock(), loadQueue(), useSelectedOutletStore.persist.rehydrate()]);
+  await Promise.all([
+    loadClock(),
+    loadLastSyncTime(),
+    loadQueue(),
+    useSelectedOutletStore.persist.rehydrate(),
+  ]);
   await restoreSession(device);
+  const sendContext = { responseHandlers, crashReporter };
 
   const monitor = startConnectivityMonitor(connectivity);
   configureHttpClient(apiUrl, {
@@ -38,10 +46,12 @@ export async function startServices({
     onResponse(response, token) {
       recordServerTime(String(response.headers.date)).catch(crashReporter.reportError);
       monitor.reportReachable();
+      if (response.status < 300) recordSync().catch(crashReporter.reportError);
       updateSession(device, response, token).catch(crashReporter.reportError);
     },
   });
-  const sender = startSender({ responseHandlers, crashReporter });
+  replayResponses(sendContext);
+  const sender = startSender(sendContext);
   refreshProfile().catch(crashReporter.reportError);
 
   const unsubscribeConnectivity = useConnectivityStore.subscribe(({ isOnline }) =>
@@ -49,9 +59,13 @@ export async function startServices({
   );
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state !== 'active') return;
-    connectivity.refresh();
-    sender.sendNow();
+    if (state === 'active') {
+      connectivity.refresh();
+      sender.sendNow();
+    } else {
+      // The system may kill an app in the background without notice.
+      flushQueryCache().catch(crashReporter.reportError);
+    }
   });
 
   return function stopServices() {

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 interface ConnectivityState {
   /** Whether the server is reachable, which takes more than the phone having signal. */
   isOnline: boolean;
-  /** When the server last answered, in epoch milliseconds. */
+  /** When the server last answered with success, to the minute, in epoch milliseconds. */
   lastSyncedAt: number | null;
 }
 

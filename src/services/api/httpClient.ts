@@ -20,12 +20,13 @@ export function configureHttpClient(apiUrl: string, listeners: HttpListeners): v
   instance.interceptors.request.use(
     (config) => {
       const session = getSession();
-      if (session) config.headers.set('Authorization', `Bearer ${session.token}`);
+      const overwrite = false;
+      if (session) config.headers.set('Authorization', `Bearer ${session.token}`, overwrite);
       listeners.onRequest();
       return config;
     },
     null,
-    // The token is then that of the account which made the call, even during a sign-out.
+    // The token is then read in the task that made the call, before another account can sign in.
     { synchronous: true },
   );
 

@@ -10,8 +10,16 @@ export interface BoundedStorage {
 
 const textEncoder = new TextEncoder();
 
-/** The AsyncStorage keys under `prefix`, kept within `maxBytes` by removing the oldest. */
-export function createBoundedStorage(prefix: string, maxBytes: number): BoundedStorage {
+/**
+ * The AsyncStorage keys under `prefix`, kept within `maxBytes` by evicting the lowest priority and
+ * then the least recently written. An entry with a priority above 0 yields only to a higher one.
+ * A value for which there is no room is not stored, and its older version is removed.
+ */
+export function createBoundedStorage(
+  prefix: string,
+  maxBytes: number,
+  getPriority: (key: string) => number = () => 0,
+): BoundedStorage {
   // A Map iterates in insertion order, so its first key is the least recently written.
   const sizeByKey = new Map<string, number>();
 
@@ -20,16 +28,23 @@ export function createBoundedStorage(prefix: string, maxBytes: number): BoundedS
     await AsyncStorage.removeItem(key);
   }
 
-  function evictOldest(neededBytes: number): string[] {
-    let totalBytes = [...sizeByKey.values()].reduce((sum, size) => sum + size, neededBytes);
+  /** Returns null when evicting everything that yields to `newKey` would not make room. */
+  function chooseEvictedKeys(newKey: string, newSize: number): string[] | null {
+    let excessBytes = [...sizeByKey.values()].reduce((sum, size) => sum + size, newSize - maxBytes);
+    if (excessBytes <= 0) return [];
+
+    const newPriority = getPriority(newKey);
+    const candidates = [...sizeByKey]
+      .map(([key, size]) => ({ key, size, priority: getPriority(key) }))
+      .filter(({ priority }) => priority === 0 || priority < newPriority)
+      .sort((first, second) => first.priority - second.priority);
     const evictedKeys: string[] = [];
-    for (const [key, size] of sizeByKey) {
-      if (totalBytes <= maxBytes) break;
-      sizeByKey.delete(key);
+    for (const { key, size } of candidates) {
       evictedKeys.push(key);
-      totalBytes -= size;
+      excessBytes -= size;
+      if (excessBytes <= 0) return evictedKeys;
     }
-    return evictedKeys;
+    return null;
   }
 
   return {
@@ -37,15 +52,13 @@ export function createBoundedStorage(prefix: string, maxBytes: number): BoundedS
     removeItem,
     async setItem(key, value) {
       const size = measureEntry(key, value);
-      if (size > maxBytes) return removeItem(key);
       sizeByKey.delete(key);
-      const evictedKeys = evictOldest(size);
+      const evictedKeys = chooseEvictedKeys(key, size);
+      if (!evictedKeys) return removeItem(key);
+      for (const evictedKey of evictedKeys) sizeByKey.delete(evictedKey);
       sizeByKey.set(key, size);
       // Both calls are issued at once: AsyncStorage runs them, and any later call, in order.
-      await Promise.all([
-        evictedKeys.length > 0 && AsyncStorage.multiRemove(evictedKeys),
-        AsyncStorage.setItem(key, value),
-      ]);
+      await Promise.all([removeKeys(evictedKeys), AsyncStorage.setItem(key, value)]);
     },
     async entries() {
       const entries = await readEntries(prefix);
@@ -59,6 +72,10 @@ export async function readEntries(prefix: string): Promise<[string, string][]> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const pairs = await AsyncStorage.multiGet(keys);
   return pairs.flatMap(([key, value]) => (value === null ? [] : [[key, value]]));
+}
+
+export async function removeKeys(keys: string[]): Promise<void> {
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
 function measureEntry(key: string, value: string): number {

@@ -1,7 +1,6 @@
 import { getIsOnline, useConnectivityStore } from '../../stores/connectivity';
 import { api, rethrowUnexpectedError } from '../api';
 import type { Connectivity } from '../device';
-import { getCurrentTime } from './clock';
 
 const SLOW_REQUEST_MS = 3000;
 const PROBE_TIMEOUT_MS = 3000;
@@ -28,7 +27,9 @@ export function startConnectivityMonitor(connectivity: Connectivity): Connectivi
   }
 
   async function probeServer(): Promise<void> {
-    await api.getHealth({ timeout: PROBE_TIMEOUT_MS }).catch(rethrowUnexpectedError);
+    // A short timeout shows "Offline" soon. It would also keep a slow link offline for good.
+    const options = getIsOnline() ? { timeout: PROBE_TIMEOUT_MS } : {};
+    await api.getHealth(options).catch(rethrowUnexpectedError);
   }
 
   function reportUnreachable(): void {
@@ -49,7 +50,7 @@ export function startConnectivityMonitor(connectivity: Connectivity): Connectivi
     reportReachable() {
       clearTimeout(probeTimer);
       probeTimer = undefined;
-      useConnectivityStore.setState({ isOnline: true, lastSyncedAt: getCurrentTime() });
+      useConnectivityStore.setState({ isOnline: true });
     },
     reportUnreachable,
     stop() {

@@ -1,6 +1,7 @@
 /** Moves writes into and out of Failed sync. A creation takes the writes that depend on it along. */
-import type { ErrorDescription } from '../api';
-import { deleteWrites, getWrites, saveRecordIdAlias, saveWrites } from './queueStorage';
+import type { ErrorDescription, MovementCreateRequest } from '../api';
+import { deleteWrites, findWrite, getWrites, saveRecordIdAlias, saveWrites } from './queueStorage';
+import { lockRecords } from './recordLocks';
 import { findDependents, type QueuedWrite } from './writes';
 
 /** After this many server errors, the user may move a waiting write to Failed sync. */
@@ -8,6 +9,7 @@ export const MAX_SERVER_ERROR_COUNT = 5;
 
 const DEPENDENCY_FAILURE: ErrorDescription = { code: 'dependency_failed', details: {} };
 
+/** The caller holds the record's lock. */
 export async function failWrite(
   write: QueuedWrite,
   { code, details }: ErrorDescription,
@@ -19,34 +21,68 @@ export async function failWrite(
   ]);
 }
 
-export async function retryWrite(write: QueuedWrite): Promise<void> {
-  await saveWrites([write, ...findFailedDependents(write)].map(clearFailure));
+/** Moves a write that keeps getting server errors to Failed sync, so that later ones are sent. */
+export function abandonWrite(write: QueuedWrite): Promise<void> {
+  return changeWrite(write, (current) => failWrite(current, { code: 'server_error', details: {} }));
 }
 
-export async function retryDependents(write: QueuedWrite): Promise<void> {
-  await saveWrites(findFailedDependents(write).map(clearFailure));
+export function retryWrite(write: QueuedWrite): Promise<void> {
+  return changeWrite(write, (current) =>
+    saveWrites([current, ...findDependents(current, getWrites())].map(clearFailure)),
+  );
 }
 
-export async function discardWrite(write: QueuedWrite): Promise<void> {
-  await deleteWrites([write, ...findDependents(write, getWrites())]);
+export function discardWrite(write: QueuedWrite): Promise<void> {
+  return changeWrite(write, (current) =>
+    deleteWrites([current, ...findDependents(current, getWrites())]),
+  );
 }
 
-/** Drops a creation whose record already exists, and sends its dependents to that record. */
-export async function redirectDependents(write: QueuedWrite, existingId: string): Promise<void> {
-  await saveRecordIdAlias(write.recordId, existingId);
-  await retryDependents(write);
-  await deleteWrites([write]);
+/**
+ * Sends the dependents of a creation to the item `existingId` instead. `openingMovement` takes the
+ * creation's key, time and position; without one, the creation is dropped.
+ */
+export function redirectDependents(
+  write: QueuedWrite<'createItem'>,
+  existingId: string,
+  openingMovement?: MovementCreateRequest,
+): Promise<void> {
+  return changeWrite(write, async (current) => {
+    const writes = findDependents(current, getWrites());
+    if (openingMovement) writes.push({ ...current, kind: 'createMovement', body: openingMovement });
+    await saveRecordIdAlias(current.recordId, existingId);
+    await saveWrites(writes.map(clearFailure));
+    if (!openingMovement) await deleteWrites([current]);
+  });
 }
 
 /** Lets the admin `ownerId` send writes that other people left on this phone. */
-export async function takeOverWrites(writes: QueuedWrite[], ownerId: string): Promise<void> {
-  await saveWrites(writes.map((write) => ({ ...write, ownerId })));
+export function takeOverWrites(writes: QueuedWrite[], ownerId: string): Promise<void> {
+  return changeWrites(writes, (current) =>
+    saveWrites(current.map((write) => ({ ...write, ownerId }))),
+  );
 }
 
-function findFailedDependents(write: QueuedWrite): QueuedWrite[] {
-  return findDependents(write, getWrites()).filter((dependent) => dependent.failure !== null);
+export function discardWrites(writes: QueuedWrite[]): Promise<void> {
+  return changeWrites(writes, deleteWrites);
 }
 
-function clearFailure(write: QueuedWrite): QueuedWrite {
+export function clearFailure(write: QueuedWrite): QueuedWrite {
   return { ...write, failure: null, serverErrorCount: 0 };
+}
+
+/** A screen's copy of a write may be out of date, so `change` gets those that are still queued. */
+function changeWrites(
+  writes: QueuedWrite[],
+  change: (currentWrites: QueuedWrite[]) => Promise<void>,
+): Promise<void> {
+  const recordIds = writes.map((write) => write.recordId);
+  return lockRecords(recordIds, () => change(writes.flatMap(({ id }) => findWrite(id) ?? [])));
+}
+
+function changeWrite(
+  write: QueuedWrite,
+  change: (currentWrite: QueuedWrite) => Promise<void>,
+): Promise<void> {
+  return changeWrites([write], async ([current]) => current && change(current));
 }

@@ -1,7 +1,8 @@
 export { getCurrentTime, stampOccurrence } from './clock';
 export {
+  abandonWrite,
   discardWrite,
-  failWrite,
+  discardWrites,
   MAX_SERVER_ERROR_COUNT,
   redirectDependents,
   retryWrite,
@@ -9,7 +10,7 @@ export {
 } from './failedWrites';
 export { markQueriesStale, queryClient, updateCachedQueries } from './queryClient';
 export { CACHE_KEY_PREFIX } from './queryPersistence';
-export { findWrite, resolveRecordId } from './queueStorage';
+export { deleteUnreadableWrites, findWrite, resolveRecordId } from './queueStorage';
 export { submitWrite, submitWrites } from './submitWrite';
 export { getUnacknowledgedRecordIds, keepUnacknowledgedRows } from './unacknowledged';
 export { findDependents, isWaiting } from './writes';

@@ -42,7 +42,7 @@ export async function postWrite<Kind extends WriteKind>(
 ): Promise<WriteResponse<Kind>> {
   const post: Poster<Kind> = POSTERS[write.kind];
   const { data } = await post(write);
-  if (!Object.hasOwn(data, EXPECTED_FIELDS[write.kind])) throw new ApiError('network');
+  if (!Object.hasOwn(data ?? {}, EXPECTED_FIELDS[write.kind])) throw new ApiError('network');
   return data;
 }
 

@@ -1,77 +1,139 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import type { Query } from '@tanstack/react-query';
+import type { Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 
-import { createBoundedStorage } from './boundedStorage';
+import { useSelectedOutletStore } from '../../stores/selectedOutlet';
+import { getSession } from '../../stores/session';
+import { removeKeys } from './boundedStorage';
+import { createCacheTier } from './cacheTier';
 import { queryClient } from './queryClient';
+import { deleteAcknowledgedWrites, getAcknowledgedWrites } from './queueStorage';
 
 /** Every key with this prefix belongs to the signed-in account and is erased at sign-out. */
 export const CACHE_KEY_PREFIX = 'cache/';
-
-/** Raise it when a cached response changes shape; older entries are then dropped. */
-const CACHE_FORMAT_VERSION = '1';
 
 // Android caps AsyncStorage at 6 MB, which the caches share with the write queue.
 const ESSENTIAL_MAX_BYTES = 1_400_000;
 const RECENT_MAX_BYTES = 500_000;
 
+// Storing a long list takes time, so the updates of a run of writes are stored together.
+const FLUSH_DELAY_MS = 2000;
+
+// Queries that no screen shows stay in memory up to these counts.
+const MAX_UNUSED_QUERY_COUNT = 200;
+const MAX_UNUSED_TRANSIENT_QUERY_COUNT = 20;
+
 /** First elements of the query keys that the counter needs offline. Other queries cannot evict them. */
 const ESSENTIAL_QUERY_ROOTS: unknown[] = ['outlets', 'settings', 'items'];
 
-let stopPersisting: (() => void) | undefined;
-let lastSave: Promise<void> = Promise.resolve();
+interface OpenCache {
+  save: (query: Query) => void;
+  unsubscribe: () => void;
+  reportError: (error: unknown) => void;
+}
+
+let openCache: OpenCache | undefined;
+let flushTimer: ReturnType<typeof setTimeout> | undefined;
+let lastSave: Promise<unknown> = Promise.resolve();
+const unsavedQueries = new Set<Query>();
 
 /** Restores the stored queries, then stores each change. `meta: { isTransient: true }` opts out. */
 export async function openQueryCache(reportError: (error: unknown) => void): Promise<void> {
-  const essential = createTier('essential', ESSENTIAL_MAX_BYTES);
-  const recent = createTier('recent', RECENT_MAX_BYTES);
-  await Promise.all([essential.restore(), recent.restore()]).catch(reportError);
+  const essential = createCacheTier(
+    `${CACHE_KEY_PREFIX}essential`,
+    ESSENTIAL_MAX_BYTES,
+    getEssentialPriority,
+  );
+  const recent = createCacheTier(`${CACHE_KEY_PREFIX}recent`, RECENT_MAX_BYTES);
+  await Promise.all([essential, recent].map((tier) => tier.restore().catch(reportError)));
   await queryClient.invalidateQueries({ refetchType: 'none' });
 
-  stopPersisting?.();
-  stopPersisting = queryClient.getQueryCache().subscribe((event) => {
-    const hasNewData =
-      event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
-    if (!(hasNewData || event.type === 'removed') || event.query.meta?.isTransient) return;
-    const tier = ESSENTIAL_QUERY_ROOTS.includes(event.query.queryKey[0]) ? essential : recent;
-    const save = event.type === 'removed' ? tier.remove(event.query) : tier.save(event.query);
-    lastSave = Promise.all([lastSave, save.catch(reportError)]).then(() => undefined);
-  });
+  openCache?.unsubscribe();
+  openCache = {
+    save(query) {
+      unsavedQueries.delete(query);
+      const save = (isEssential(query) ? essential : recent).save(query).catch(reportError);
+      lastSave = lastSave.then(() => save);
+    },
+    unsubscribe: queryClient.getQueryCache().subscribe(handleCacheEvent),
+    reportError,
+  };
 }
 
-/** Resolves when every change to the cache so far is stored. */
-export function flushQueryCache(): Promise<void> {
-  return lastSave;
+export function scheduleCacheFlush(): void {
+  if (!openCache) return;
+  const { reportError } = openCache;
+  flushTimer ??= setTimeout(() => flushQueryCache().catch(reportError), FLUSH_DELAY_MS);
+}
+
+/** Stores every change so far, then deletes the acknowledged writes whose responses that includes. */
+export async function flushQueryCache(): Promise<void> {
+  cancelCacheFlush();
+  const acknowledgedWrites = getAcknowledgedWrites();
+  for (const query of unsavedQueries) openCache?.save(query);
+  await lastSave;
+  await deleteAcknowledgedWrites(acknowledgedWrites);
 }
 
 export function closeQueryCache(): void {
-  stopPersisting?.();
-  stopPersisting = undefined;
+  cancelCacheFlush();
+  unsavedQueries.clear();
+  openCache?.unsubscribe();
+  openCache = undefined;
   queryClient.clear();
 }
 
 export async function eraseStoredCaches(): Promise<void> {
   await flushQueryCache();
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(CACHE_KEY_PREFIX)));
+  await removeKeys(keys.filter((key) => key.startsWith(CACHE_KEY_PREFIX)));
 }
 
-function createTier(name: string, maxBytes: number) {
-  const prefix = CACHE_KEY_PREFIX + name;
-  const storage = createBoundedStorage(prefix, maxBytes);
-  const persister = experimental_createQueryPersister({
-    storage,
-    prefix,
-    buster: CACHE_FORMAT_VERSION,
-    // However old a list is, it beats an empty screen on an offline start.
-    maxAge: Infinity,
-  });
-  const remove = (query: Query) => storage.removeItem(`${prefix}-${query.queryHash}`);
+function cancelCacheFlush(): void {
+  clearTimeout(flushTimer);
+  flushTimer = undefined;
+}
 
-  return {
-    restore: () => persister.restoreQueries(queryClient),
-    save: (query: Query) =>
-      query.state.data === undefined ? remove(query) : persister.persistQuery(query),
-    remove,
-  };
+function handleCacheEvent(event: QueryCacheNotifyEvent): void {
+  const query: Query = event.query;
+  if (event.type === 'observerRemoved') removeOldestUnusedQueries(isTransient(query));
+  if (isTransient(query)) return;
+  if (event.type === 'removed') openCache?.save(query);
+  if (event.type !== 'updated') return;
+
+  const { action } = event;
+  if (action.type !== 'success' && action.type !== 'setState') return;
+  const isFetchResult = action.type === 'success' && !action.manual;
+  if (isFetchResult || query.state.data === undefined) return openCache?.save(query);
+  unsavedQueries.add(query);
+  scheduleCacheFlush();
+}
+
+/** `gcTime` is infinite, because a list must outlast any time offline; this bounds the memory. */
+function removeOldestUnusedQueries(areTransient: boolean): void {
+  const queryCache = queryClient.getQueryCache();
+  const unusedQueries = queryCache
+    .getAll()
+    .filter((query) => query.getObserversCount() === 0 && isTransient(query) === areTransient)
+    .filter((query) => areTransient || !isEssential(query) || getEssentialPriority(query) === 0)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  const maxCount = areTransient ? MAX_UNUSED_TRANSIENT_QUERY_COUNT : MAX_UNUSED_QUERY_COUNT;
+  for (const query of unusedQueries.slice(maxCount)) queryCache.remove(query);
+}
+
+function isTransient(query: Query): boolean {
+  return query.meta?.isTransient === true;
+}
+
+function isEssential(query: Query): boolean {
+  return ESSENTIAL_QUERY_ROOTS.includes(query.queryKey[0]);
+}
+
+/** Outlets and settings come first, then the items of the outlet in use, then those on screen. */
+function getEssentialPriority(query: Query): number {
+  if (query.queryKey[0] !== 'items') return 3;
+  const profile = getSession()?.profile;
+  const { selectedOutletId } = useSelectedOutletStore.getState();
+  const outletId = (profile?.role === 'admin' && selectedOutletId) || profile?.outletId;
+  if (outletId && query.queryHash.includes(`"${outletId}"`)) return 2;
+  return query.getObserversCount() > 0 ? 1 : 0;
 }

@@ -1,28 +1,21 @@
-import { getSession } from '../../stores/session';
 import { ApiError } from '../api';
-import type { CrashReporter } from '../device';
 import { failWrite } from './failedWrites';
 import { postWrite } from './postWrite';
 import { markQueriesStale } from './queryClient';
-import { flushQueryCache } from './queryPersistence';
-import { deleteWrites, findWrite, hideWrites, saveRecordIdAlias, saveWrites } from './queueStorage';
+import { saveWrites, showWrites } from './queueStorage';
+import { acknowledgeWrite, isOwnerSignedIn, type SendContext } from './responses';
 import { claimWaitingForm } from './waitingForms';
-import type { QueuedWrite, ResponseHandlers, WriteKind, WriteResponse } from './writes';
-
-export interface SendContext {
-  responseHandlers: ResponseHandlers;
-  crashReporter: CrashReporter;
-}
+import type { QueuedWrite, WriteKind, WriteResponse } from './writes';
 
 /** `confirmed`: applied while its form waited. `settled`: applied later, or rejected. */
 export type SendOutcome = 'confirmed' | 'settled' | 'retry';
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
-/** Makes one attempt to send `write`, and records the outcome in the queue. */
+/** Makes one attempt to send `write`, and records the outcome. The caller holds the record's lock. */
 export async function sendWrite(write: QueuedWrite, context: SendContext): Promise<SendOutcome> {
   const sentWrite = { ...write, wasSent: true };
-  if (!write.wasSent) await saveWrites([sentWrite]);
+  if (!write.wasSent) await saveProgress(sentWrite, context);
   if (!isOwnerSignedIn(write)) return 'retry';
 
   let response: WriteResponse<WriteKind>;
@@ -32,13 +25,13 @@ export async function sendWrite(write: QueuedWrite, context: SendContext): Promi
     if (!(error instanceof ApiError)) throw error;
     return isRejection(error)
       ? handleRejection(sentWrite, error, context)
-      : handleTransientError(sentWrite, error);
+      : handleTransientError(sentWrite, error, context);
   }
-  return handleSuccess(sentWrite, response, context);
-}
 
-function isOwnerSignedIn(write: QueuedWrite): boolean {
-  return getSession()?.profile.id === write.ownerId;
+  await acknowledgeWrite(sentWrite, response, context);
+  const form = claimWaitingForm(write.id);
+  form?.answer({ status: 'applied' });
+  return form ? 'confirmed' : 'settled';
 }
 
 function isRejection({ code, status }: ApiError): boolean {
@@ -46,60 +39,46 @@ function isRejection({ code, status }: ApiError): boolean {
   return status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }
 
-async function handleSuccess(
-  write: QueuedWrite,
-  response: WriteResponse<WriteKind>,
-  context: SendContext,
-): Promise<SendOutcome> {
-  if ('id' in response && response.id !== write.recordId) {
-    await saveRecordIdAlias(write.recordId, response.id);
-  }
-
-  // These two run in one tick, so that no render counts the write twice or not at all.
-  hideWrites([write]);
-  if (isOwnerSignedIn(write)) applyResponse(write, response, context);
-  markQueriesStale();
-
-  const answerForm = claimWaitingForm(write.id);
-  answerForm?.({ status: 'applied' });
-  await flushQueryCache();
-  await deleteWrites([write]);
-  return answerForm ? 'confirmed' : 'settled';
-}
-
-function applyResponse<Kind extends WriteKind>(
-  write: QueuedWrite<Kind>,
-  response: WriteResponse<Kind>,
-  { responseHandlers }: SendContext,
-): void {
-  const handleResponse: ResponseHandlers[Kind] = responseHandlers[write.kind];
-  handleResponse(response, write);
-}
-
 async function handleRejection(
   write: QueuedWrite,
   error: ApiError,
   { crashReporter }: SendContext,
 ): Promise<SendOutcome> {
-  const answerForm = claimWaitingForm(write.id);
   markQueriesStale();
-  if (answerForm) {
-    // The form shows the error and removes the stored write.
-    hideWrites([write]);
-    answerForm({ status: 'rejected', error });
+  const form = claimWaitingForm(write.id);
+  if (!form) {
+    await failWrite(write, error);
+    crashReporter.reportFailedSync({ kind: write.kind, code: error.code });
     return 'settled';
   }
-  await failWrite(write, error);
-  crashReporter.reportFailedSync({ kind: write.kind, code: error.code });
+
+  try {
+    await form.rollBack();
+  } catch (storageError) {
+    // The write is still stored, so the form must not invite the user to enter it again.
+    form.answer({ status: 'pending' });
+    throw storageError;
+  }
+  form.answer({ status: 'rejected', error });
   return 'settled';
 }
 
-async function handleTransientError(write: QueuedWrite, error: ApiError): Promise<SendOutcome> {
-  claimWaitingForm(write.id)?.({ status: 'pending' });
-  // The user may have moved or discarded the write during the request.
-  const currentWrite = findWrite(write.id);
-  if (currentWrite && (error.status ?? 0) >= 500) {
-    await saveWrites([{ ...currentWrite, serverErrorCount: currentWrite.serverErrorCount + 1 }]);
+async function handleTransientError(
+  write: QueuedWrite,
+  error: ApiError,
+  context: SendContext,
+): Promise<SendOutcome> {
+  claimWaitingForm(write.id)?.answer({ status: 'pending' });
+  if ((error.status ?? 0) >= 500) {
+    await saveProgress({ ...write, serverErrorCount: write.serverErrorCount + 1 }, context);
   }
   return 'retry';
+}
+
+/** Keeps the change in memory when the disk is full, since sending is what frees it. */
+async function saveProgress(write: QueuedWrite, { crashReporter }: SendContext): Promise<void> {
+  await saveWrites([write]).catch((error: unknown) => {
+    crashReporter.reportError(error);
+    showWrites([write]);
+  });
 }

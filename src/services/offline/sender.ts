@@ -3,7 +3,9 @@ import { getSession, useSessionStore } from '../../stores/session';
 import { useWriteQueueStore } from '../../stores/writeQueue';
 import { queryClient } from './queryClient';
 import { getWrites } from './queueStorage';
-import { sendWrite, type SendContext } from './sendWrite';
+import { lockRecords, resetRecordLocks } from './recordLocks';
+import type { SendContext } from './responses';
+import { sendWrite, type SendOutcome } from './sendWrite';
 import { isWaiting, type QueuedWrite } from './writes';
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -25,10 +27,8 @@ export function startSender(context: SendContext): Sender {
   async function drainQueue(): Promise<void> {
     let needsRefetch = false;
     for (let write = findNextWrite(); write && !isStopped; write = findNextWrite()) {
-      const outcome = await sendWrite(write, context).catch((error: unknown) => {
-        context.crashReporter.reportError(error);
-        return 'retry' as const;
-      });
+      const outcome = await attemptWrite(write);
+      if (outcome === 'skipped') continue;
       if (outcome === 'retry') {
         scheduleRetry();
         break;
@@ -39,6 +39,18 @@ export function startSender(context: SendContext): Sender {
     isSending = false;
     if (needsRefetch && !isStopped)
       await queryClient.refetchQueries({ type: 'active', stale: true });
+  }
+
+  async function attemptWrite(write: QueuedWrite): Promise<SendOutcome | 'skipped'> {
+    try {
+      // A user action that held the lock may have changed the write, or which write is next.
+      return await lockRecords([write.recordId], async () =>
+        findNextWrite() === write ? sendWrite(write, context) : 'skipped',
+      );
+    } catch (error) {
+      context.crashReporter.reportError(error);
+      return 'retry';
+    }
   }
 
   function scheduleRetry(): void {
@@ -56,7 +68,10 @@ export function startSender(context: SendContext): Sender {
 
   const unsubscribers = [
     useWriteQueueStore.subscribe(sendNow),
-    useSessionStore.subscribe(sendNow),
+    useSessionStore.subscribe(() => {
+      failedAttemptCount = 0;
+      sendNow();
+    }),
     useConnectivityStore.subscribe((state, previous) => {
       if (state.isOnline && !previous.isOnline) sendNow();
     }),
@@ -68,6 +83,7 @@ export function startSender(context: SendContext): Sender {
     stop() {
       isStopped = true;
       clearTimeout(retryTimer);
+      resetRecordLocks();
       unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
   };

@@ -4,10 +4,23 @@ import { getIsOnline } from '../../stores/connectivity';
 import { getSession } from '../../stores/session';
 import { ApiError } from '../api';
 import { stampOccurrence } from './clock';
-import { retryDependents } from './failedWrites';
-import { deleteWrites, findWrite, resolveRecordId, saveWrites, takeSequence } from './queueStorage';
-import { waitForAnswer } from './waitingForms';
-import { WRITE_FORMAT_VERSION, type QueuedWrite, type WriteRequest } from './writes';
+import { clearFailure } from './failedWrites';
+import {
+  deleteWrites,
+  findWrite,
+  getWrites,
+  resolveRecordId,
+  saveWrites,
+  takeSequence,
+} from './queueStorage';
+import { lockRecords } from './recordLocks';
+import { waitForAnswer, type Answer } from './waitingForms';
+import {
+  findDependents,
+  WRITE_FORMAT_VERSION,
+  type QueuedWrite,
+  type WriteRequest,
+} from './writes';
 
 export interface SubmitResult {
   isPending: boolean;
@@ -26,16 +39,14 @@ export async function submitWrite(
   request: WriteRequest,
   failedWriteId?: string,
 ): Promise<SubmitResult> {
-  const failedWrite = findWrite(failedWriteId);
-  const write = buildWrite(request, failedWrite);
-  await storeWrites([write]);
+  const storeTask = () => storeRequest(request, failedWriteId);
+  // Only a correction changes stored writes, so no new write waits for a request in flight.
+  const { write, answered } = await (failedWriteId
+    ? lockRecords([request.recordId], storeTask)
+    : storeTask());
 
-  const answer = getIsOnline() ? await waitForAnswer(write.id) : ({ status: 'pending' } as const);
-  if (answer.status === 'rejected') {
-    await (failedWrite ? saveWrites([failedWrite]) : deleteWrites([write]));
-    throw answer.error;
-  }
-  if (failedWrite) await retryDependents(write);
+  const answer = await answered;
+  if (answer.status === 'rejected') throw answer.error;
   return { isPending: answer.status === 'pending', recordId: resolveRecordId(write.recordId) };
 }
 
@@ -50,18 +61,37 @@ export async function submitWrites(
   await storeWrites(newLines.map(({ request, ...identity }) => buildWrite(request, identity)));
 }
 
+async function storeRequest(
+  request: WriteRequest,
+  failedWriteId: string | undefined,
+): Promise<{ write: QueuedWrite; answered: Promise<Answer> }> {
+  const failedWrite = findWrite(failedWriteId);
+  // The key is kept even when the failed write has left the queue, as it may have been applied.
+  const write = buildWrite(request, failedWrite ?? { id: failedWriteId });
+  const dependents = failedWrite ? findDependents(failedWrite, getWrites()) : [];
+  await storeWrites([write, ...dependents.map(clearFailure)]);
+
+  const rollBack = () =>
+    failedWrite ? saveWrites([failedWrite, ...dependents]) : deleteWrites([write]);
+  // An answer takes a round trip, so it cannot arrive between the store and this call.
+  const answered = getIsOnline()
+    ? waitForAnswer(write.id, rollBack)
+    : Promise.resolve<Answer>({ status: 'pending' });
+  return { write, answered };
+}
+
 function buildWrite(
   request: WriteRequest,
-  identity?: { id: string; occurredAt: string; sequence?: number },
+  identity: { id?: string; occurredAt?: string; sequence?: number },
 ): QueuedWrite {
   const session = getSession();
   if (!session) throw new ApiError('not_authenticated');
   return {
     ...request,
     version: WRITE_FORMAT_VERSION,
-    id: identity?.id ?? randomUUID(),
-    sequence: identity?.sequence ?? takeSequence(),
-    occurredAt: identity?.occurredAt ?? stampOccurrence(),
+    id: identity.id ?? randomUUID(),
+    sequence: identity.sequence ?? takeSequence(),
+    occurredAt: identity.occurredAt ?? stampOccurrence(),
     ownerId: session.profile.id,
     authorName: session.profile.displayName,
     wasSent: false,

@@ -7,26 +7,28 @@ export type Answer =
   { status: 'applied' } | { status: 'pending' } | { status: 'rejected'; error: ApiError };
 
 interface WaitingForm {
-  resolve: (answer: Answer) => void;
+  answer: (answer: Answer) => void;
+  /** Returns the queue to its state before the form's write. */
+  rollBack: () => Promise<void>;
   timer: ReturnType<typeof setTimeout>;
 }
 
 const formsByWriteId = new Map<string, WaitingForm>();
 
-export function waitForAnswer(writeId: string): Promise<Answer> {
-  return new Promise((resolve) => {
+export function waitForAnswer(writeId: string, rollBack: () => Promise<void>): Promise<Answer> {
+  return new Promise((answer) => {
     const timer = setTimeout(
-      () => claimWaitingForm(writeId)?.({ status: 'pending' }),
+      () => claimWaitingForm(writeId)?.answer({ status: 'pending' }),
       ANSWER_TIMEOUT_MS,
     );
-    formsByWriteId.set(writeId, { resolve, timer });
+    formsByWriteId.set(writeId, { answer, rollBack, timer });
   });
 }
 
-/** Stops the form's timeout and returns the function that answers it, if it is still waiting. */
-export function claimWaitingForm(writeId: string): ((answer: Answer) => void) | undefined {
+/** Stops the timeout of the form, if it is still waiting. The caller must answer it. */
+export function claimWaitingForm(writeId: string): Omit<WaitingForm, 'timer'> | undefined {
   const form = formsByWriteId.get(writeId);
   formsByWriteId.delete(writeId);
   clearTimeout(form?.timer);
-  return form?.resolve;
+  return form;
 }

@@ -23,7 +23,15 @@ interface Operations {
   createPointsEntry: { body: PointsEntryCreateRequest; response: PointsEntryResult };
 }
 
-export type WriteKind = keyof Operations;
+export const WRITE_KINDS = [
+  'createItem',
+  'createMovement',
+  'registerCustomer',
+  'logVisit',
+  'createPointsEntry',
+] as const;
+
+export type WriteKind = (typeof WRITE_KINDS)[number];
 export type WriteResponse<Kind extends WriteKind> = Operations[Kind]['response'];
 
 /** A write as a form describes it. */
@@ -58,7 +66,10 @@ interface QueueFields {
 
 export type QueuedWrite<Kind extends WriteKind = WriteKind> = WriteRequest<Kind> & QueueFields;
 
-/** Each puts a write's response into the caches of the feature that owns the record. Synchronous. */
+/**
+ * Each puts a write's response into the caches of the feature that owns the record. It must be
+ * synchronous and idempotent: a start after a kill replays the last few responses.
+ */
 export type ResponseHandlers<Kind extends WriteKind = WriteKind> = {
   [K in Kind]: (response: WriteResponse<K>, write: QueuedWrite<K>) => void;
 };
@@ -74,5 +85,9 @@ export function isWaiting(write: QueuedWrite, ownerId: string | undefined): bool
 /** The writes that cannot succeed unless `write` has created its record. */
 export function findDependents(write: QueuedWrite, writes: QueuedWrite[]): QueuedWrite[] {
   if (!isCreation(write)) return [];
-  return writes.filter((other) => other.id !== write.id && other.recordId === write.recordId);
+  // Another account can know the record only if the server has it.
+  return writes.filter(
+    ({ id, recordId, ownerId }) =>
+      id !== write.id && recordId === write.recordId && ownerId === write.ownerId,
+  );
 }
