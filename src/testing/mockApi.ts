@@ -10,6 +10,7 @@ export interface MockRequest {
   query: Record<string, string>;
   body: unknown;
   headers: Record<string, unknown>;
+  timeoutMs: number | undefined;
 }
 
 export type MockReply =
@@ -61,6 +62,7 @@ function parseRequest(config: InternalAxiosRequestConfig): MockRequest {
     query: Object.fromEntries(url.searchParams),
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     headers: config.headers.toJSON(),
+    timeoutMs: config.timeout,
   };
 }
 
