@@ -4,10 +4,8 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import Sum
 from django.utils import timezone
-from rest_framework.exceptions import PermissionDenied
 
 from accounts.models import Staff
-from core.business_time import get_local_today
 from core.errors import ConflictError, ErrorCode
 from stock.models import MovementReason, MovementType, StockCount, StockMovement
 from stock.services import ledger
@@ -82,8 +80,6 @@ def record_count(
 def reverse_movement(
     *, staff: Staff, original: StockMovement, note: str | None = None
 ) -> StockMovement:
-    if not staff.is_admin and original.local_date != get_local_today():
-        raise PermissionDenied("A worker can reverse only movements that occurred today.")
     if not original.is_reversible_kind:
         raise ConflictError(
             ErrorCode.NOT_REVERSIBLE,

@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.access import authorize_outlet
+from accounts.access import authorize_outlet, authorize_reversal
 from accounts.models import Staff
 from core.idempotency import WriteOutcome, apply_once
 from core.models import NO_RECORD_ID
@@ -58,7 +58,9 @@ class MovementReversalView(APIView):
     )
     def post(self, request: Request, movement_id: UUID) -> Response:
         original = selectors.get_movement(movement_id)
-        staff = authorize_outlet(request, original.outlet_id)
+        staff = authorize_reversal(
+            request, outlet_id=original.outlet_id, local_date=original.local_date
+        )
         data = MovementReversalSerializer.parse(request.data)
 
         def write() -> WriteOutcome:
