@@ -6,6 +6,8 @@ from accounts.tests.factories import AdminFactory, WorkerFactory, create_api_cli
 from outlets.tests.factories import OutletFactory
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=30)
+# For a longer run with new inputs: pytest --hypothesis-profile thorough
+hypothesis_settings.register_profile("thorough", derandomize=False, deadline=None, max_examples=200)
 hypothesis_settings.load_profile("seeded")
 
 
