@@ -9,7 +9,7 @@ export const errors = {
   permission_denied: 'Your account is not allowed to do this',
   account_not_set_up: 'Account not set up, contact an admin',
   not_found: 'This no longer exists',
-  method_not_allowed: 'Update the app to do this',
+  method_not_allowed: 'This server does not offer this. The app or the server may need an update.',
   insufficient_stock: 'Only {{available, number}} in stock',
   insufficient_points: 'Not enough points. The balance is {{available, number}}.',
   count_conflict: 'More stock has gone out since this count than was counted. Count again.',
