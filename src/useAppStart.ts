@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { customerResponseHandlers } from './features/customers';
-import { stockResponseHandlers } from './features/stock';
+import { stockResponseHandlers, usePhotoUploader } from './features/stock';
 import type { DeviceServices } from './services/device';
 import { startServices } from './services/startServices';
 
@@ -16,6 +16,7 @@ interface AppStart {
 export function useAppStart(device: DeviceServices, apiUrl: string): AppStart {
   const [status, setStatus] = useState<AppStart['status']>('starting');
   const [attemptCount, setAttemptCount] = useState(0);
+  usePhotoUploader(device, status === 'ready');
 
   useEffect(() => {
     const started = startServices({ device, apiUrl, responseHandlers }).then(

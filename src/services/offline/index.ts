@@ -1,3 +1,4 @@
+export { readEntries } from './boundedStorage';
 export { getCurrentTime, stampOccurrence } from './clock';
 export {
   abandonWrite,

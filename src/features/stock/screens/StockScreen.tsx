@@ -1,8 +1,41 @@
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '../../outlets';
+import { ArchivedList } from '../components/ArchivedList';
+import { FilterChips, type StockFilter } from '../components/FilterChips';
+import { StockList } from '../components/StockList';
+import { StockToolbar } from '../components/StockToolbar';
+import { usePhotoRecovery } from '../photos/usePhotoPicker';
 
-export function StockScreen() {
+/** `banner` is shown above the items, under the low-stock banner. */
+export function StockScreen({ banner }: { banner?: ReactNode }) {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.stock')}>{null}</TabScreen>;
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<StockFilter>('all');
+  usePhotoRecovery();
+
+  function clearFilters(): void {
+    setQuery('');
+    setFilter('all');
+  }
+
+  return (
+    <TabScreen
+      title={t('common.tabs.stock')}
+      toolbar={<StockToolbar query={query} onChangeQuery={setQuery} />}
+    >
+      <FilterChips value={filter} onChange={setFilter} />
+      {filter === 'archived' ? (
+        <ArchivedList query={query} />
+      ) : (
+        <StockList
+          query={query}
+          category={filter === 'all' ? undefined : filter}
+          banner={banner}
+          onClearFilters={clearFilters}
+        />
+      )}
+    </TabScreen>
+  );
 }

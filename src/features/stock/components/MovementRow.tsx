@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PendingBadge } from '../../../components/feedback';
+import { Badge, Icon, IconTile, Row, RowValue } from '../../../components/shared';
+import { spacing } from '../../../theme';
+import { formatSignedInteger } from '../../../utils/numbers';
+import {
+  formatMovementDetails,
+  formatMovementTitle,
+  MOVEMENT_APPEARANCES,
+  type HistoryEntry,
+} from '../utils/movements';
+
+interface Props {
+  entry: HistoryEntry;
+  /** Set when the user may reverse the movement. */
+  onReverse?: () => void;
+}
+
+const REVERSAL_APPEARANCE = { icon: 'undo-variant', tone: 'neutral' } as const;
+
+export function MovementRow({ entry, onReverse }: Props) {
+  const { t } = useTranslation();
+  const appearance = entry.reversalOfId ? REVERSAL_APPEARANCE : MOVEMENT_APPEARANCES[entry.type];
+  const tone = entry.reversed ? 'neutral' : appearance.tone;
+  return (
+    <Row
+      title={formatMovementTitle(entry)}
+      subtitle={formatMovementDetails(entry)}
+      isStruck={entry.reversed}
+      leading={
+        <IconTile content={{ icon: appearance.icon }} tone={tone} shape="circle" size={36} />
+      }
+      trailing={
+        <>
+          <View style={styles.figures}>
+            <RowValue
+              value={formatSignedInteger(entry.quantityDelta)}
+              caption={t('stock.history.result', { quantity: entry.resultingQty })}
+              color={tone}
+            />
+            {entry.isPending && <PendingBadge />}
+            {entry.reversed && <Badge label={t('stock.badges.reversed')} tone="neutral" />}
+          </View>
+          {onReverse && (
+            <View role="img" aria-label={t('stock.reversal.submit')} style={styles.action}>
+              <Icon name="chevron-right" size={18} />
+            </View>
+          )}
+        </>
+      }
+      onPress={onReverse}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end', gap: spacing.xs },
+  // Sits in the row's padding, so that the figures of all rows stay aligned.
+  action: { position: 'absolute', right: -spacing.lg },
+});

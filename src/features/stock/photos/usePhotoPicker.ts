@@ -1,0 +1,83 @@
+/** Android may destroy the activity behind the picker, so what the photo is for is stored first. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { askConfirmation, useToast } from '../../../components/feedback';
+import { useDevice, type PhotoOrigin } from '../../../services/device';
+import { getSession } from '../../../stores/session';
+import type { AddItemValues } from '../utils/itemForm';
+import { enqueuePhoto, type PhotoRequest } from './photoQueue';
+
+export type PhotoTarget =
+  | { kind: 'newItem'; values: AddItemValues; failedWriteId?: string }
+  | { kind: 'item'; request: Omit<PhotoRequest, 'fileName'> };
+
+function getDraftKey(): string {
+  return `draft/photoTarget/1/${getSession()?.profile.id}`;
+}
+
+/** Returns the handler of the Camera and Gallery buttons. */
+export function usePhotoPicker(
+  target: PhotoTarget,
+  onPicked: (fileName: string) => unknown,
+): (origin: PhotoOrigin) => Promise<void> {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { photos, links, crashReporter } = useDevice();
+  const isPicking = useRef(false);
+
+  async function explainDenial(): Promise<void> {
+    const opensSettings = await askConfirmation({
+      title: t('stock.photo.deniedTitle'),
+      message: t('stock.photo.deniedMessage'),
+      confirmLabel: t('stock.photo.openSettings'),
+      cancelLabel: t('stock.photo.skip'),
+    });
+    if (opensSettings) await links.openSettings();
+  }
+
+  return async function pickPhoto(origin) {
+    if (isPicking.current) return;
+    isPicking.current = true;
+    const draftKey = getDraftKey();
+    try {
+      await AsyncStorage.setItem(draftKey, JSON.stringify(target));
+      const result = await photos.pickPhoto(origin);
+      if (result.status === 'picked') await onPicked(result.fileName);
+      if (result.status === 'denied') await explainDenial();
+    } catch (error) {
+      crashReporter.reportError(error);
+      toast.showError(t('stock.photo.pickFailed'));
+    }
+    isPicking.current = false;
+    await AsyncStorage.removeItem(draftKey).catch(crashReporter.reportError);
+  };
+}
+
+/** Resumes a pick that the end of the process interrupted. Call it from the first screen. */
+export function usePhotoRecovery(): void {
+  const navigation = useNavigation();
+  const { photos, crashReporter } = useDevice();
+
+  useEffect(() => {
+    async function recoverPick(): Promise<void> {
+      const draftKey = getDraftKey();
+      const storedTarget = await AsyncStorage.getItem(draftKey);
+      if (storedTarget === null) return;
+      const target = JSON.parse(storedTarget) as PhotoTarget;
+      const fileName = await photos.recoverPendingPhoto().catch(crashReporter.reportError);
+
+      if (target.kind === 'newItem') {
+        const { values, failedWriteId } = target;
+        const draft = { ...values, photoFileName: fileName || values.photoFileName };
+        navigation.navigate('AddItem', { draft, failedWriteId });
+      } else if (fileName) {
+        await enqueuePhoto(photos, { ...target.request, fileName });
+      }
+      await AsyncStorage.removeItem(draftKey);
+    }
+    recoverPick().catch(crashReporter.reportError);
+  }, [navigation, photos, crashReporter]);
+}
