@@ -162,7 +162,6 @@ SPECTACULAR_SETTINGS = {
     "CAMELIZE_NAMES": True,
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "GET_LIB_DOC_EXCLUDES": "config.schema.list_undocumented_classes",
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {

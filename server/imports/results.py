@@ -19,6 +19,7 @@ class RefusedRow:
     column: Column | None
     code: RowErrorCode
     value: str
+    row_label: str
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,7 +31,7 @@ class SkippedRow:
 
 @dataclass
 class ImportResult(Generic[RecordT]):
-    # The column whose cell identifies a skipped row to the user.
+    # The column whose cell identifies a row to the user.
     label_column: Column
     ignored_headings: list[str]
     created: list[RecordT] = field(default_factory=list)
@@ -43,7 +44,8 @@ class ImportResult(Generic[RecordT]):
 
     def refuse_row(self, row: Row, error: RowError) -> None:
         value = row.get_cell(error.column or self.label_column)[:MAX_LISTED_VALUE_LENGTH]
-        self.errors.append(RefusedRow(row.number, error.column, error.code, value))
+        label = row.get_cell(self.label_column)[:MAX_LISTED_VALUE_LENGTH]
+        self.errors.append(RefusedRow(row.number, error.column, error.code, value, label))
 
     def parse_rows(
         self, rows: Iterable[Row], parse_row: Callable[[Row], RecordT | SkipCode]

@@ -60,6 +60,7 @@ class RefusedRowSerializer(ImportRowSerializer):
     column = serializers.ChoiceField(Column.choices, allow_null=True)
     code = serializers.ChoiceField(RowErrorCode.choices)
     value = serializers.CharField(help_text="The cell; the name or phone when `column` is null.")
+    row_label = serializers.CharField(help_text="The row's item name or phone.")
 
 
 class SkippedRowSerializer(ImportRowSerializer):

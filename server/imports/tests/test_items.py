@@ -33,6 +33,13 @@ def test_opening_stock_becomes_the_first_movement(admin_api, outlet):
     assert list(movements) == [(1, "in", "other", 48, 48)]
 
 
+def test_refused_row_has_its_cell_and_its_item_name(admin_api, outlet):
+    response = post_import(admin_api, "items", "Name,Category,Qty\nTiger,Beer,-3\n", outlet)
+
+    [row] = response.json()["errors"]
+    assert (row["value"], row["rowLabel"]) == ("-3", "Tiger")
+
+
 def test_imported_item_accepts_a_stock_out(admin_api, outlet):
     post_import(admin_api, "items", TIGER_FILE, outlet)
 
