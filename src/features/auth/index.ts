@@ -1,6 +1,8 @@
 import { AccountSheet } from './screens/AccountSheet';
+import { ChangePasswordSheet } from './screens/ChangePasswordSheet';
+import { ForgotPasswordSheet } from './screens/ForgotPasswordSheet';
 import { SignInScreen } from './screens/SignInScreen';
 
 export const signedOutScreens = { SignIn: SignInScreen };
-export const signedOutSheets = {};
-export const authSheets = { Account: AccountSheet };
+export const signedOutSheets = { ForgotPassword: ForgotPasswordSheet };
+export const authSheets = { Account: AccountSheet, ChangePassword: ChangePasswordSheet };

@@ -9,6 +9,33 @@ export const auth = {
   everythingSent: 'Everything is sent',
   version: 'Version {{version}}',
   roles: { admin: 'Admin', worker: 'Worker' },
+  forgotPassword: {
+    link: 'Forgot password?',
+    title: 'Reset your password',
+    intro:
+      'Enter the e-mail address that you sign in with. You get a link to choose a new password.',
+    submit: 'Send link',
+    sentTitle: 'Check your e-mail',
+    sentHint:
+      'If {{email}} has an account, a link is on its way. It works for one hour. If nothing arrives, ask an admin for a link.',
+    back: 'Back to sign-in',
+  },
+  changePassword: {
+    title: 'Change password',
+    subtitle: 'This signs you out on other phones',
+    current: 'Current password',
+    new: 'New password',
+    hint: 'At least 8 characters, and not only digits',
+    submit: 'Save password',
+    done: 'Password changed',
+  },
+  passwordErrors: {
+    password_incorrect: 'This is not your current password',
+    password_too_short: 'Use at least 8 characters',
+    password_too_similar: 'This is too close to your name or e-mail address',
+    password_too_common: 'This password is too easy to guess',
+    password_entirely_numeric: 'Add some letters. Digits alone are easy to guess.',
+  },
   signOutWarning: {
     title_one: '{{count, number}} change has not been sent',
     title_other: '{{count, number}} changes have not been sent',

@@ -64,6 +64,12 @@ export function AccountSheet() {
           trailing={<Icon name="chevron-right" />}
           onPress={() => navigation.dispatch(StackActions.replace('Sync'))}
         />
+        <Row
+          title={t('auth.changePassword.title')}
+          leading={<IconTile content={{ icon: 'lock-reset' }} tone="purple" />}
+          trailing={<Icon name="chevron-right" />}
+          onPress={() => navigation.dispatch(StackActions.replace('ChangePassword'))}
+        />
       </RowGroup>
       <Button
         variant="tinted"

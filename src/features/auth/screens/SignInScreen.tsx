@@ -1,29 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import { EmailField, PasswordField, SubmitArea, useForm } from '../../../components/forms';
-import { Banner, Card, Text } from '../../../components/shared';
+import { Banner, Button, Card, Text } from '../../../components/shared';
 import { useDevice } from '../../../services/device';
 import { signIn } from '../../../services/session';
 import { useSessionStore } from '../../../stores/session';
 import { spacing } from '../../../theme';
 import { buildEmailRule } from '../../../utils/validation';
 import { SignInPage } from '../components/SignInPage';
+import { passwordRule } from '../utils/passwordRule';
+
+const schema = object({ email: buildEmailRule(), password: passwordRule });
 
 export function SignInScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const device = useDevice();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const passwordInput = useRef<TextInput>(null);
 
   const form = useForm({
     initialValues: { email: '', password: '' },
-    schema: object({
-      email: buildEmailRule(),
-      password: string().required(t('validation.required')),
-    }),
+    schema,
     asksBeforeDiscard: false,
     async onSubmit(credentials) {
       await signIn(device, credentials);
@@ -56,9 +58,18 @@ export function SignInScreen() {
           onSubmitEditing={form.submit}
         />
         <SubmitArea form={form} submitLabel={t('auth.signIn')} />
+        <Button
+          variant="text"
+          label={t('auth.forgotPassword.link')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
+          style={styles.forgotPassword}
+        />
       </Card>
     </SignInPage>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.lg, padding: 20 } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg, padding: 20 },
+  forgotPassword: { marginVertical: -spacing.md },
+});
