@@ -1,6 +1,7 @@
 export { askConfirmation, ConfirmDialogHost } from './ConfirmDialog';
 export { EmptyState } from './EmptyState';
 export { CrashNotice, ErrorBoundary } from './ErrorBoundary';
+export { OnlineActionRow } from './OnlineActionRow';
 export { PendingBadge } from './PendingBadge';
 export { QueryFallback } from './QueryFallback';
 export { SkeletonBlock, SkeletonRows } from './Skeleton';

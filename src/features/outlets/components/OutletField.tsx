@@ -11,6 +11,7 @@ interface Props {
   onChange: (outletId: string) => void;
   error?: string;
   label?: string;
+  hint?: string;
 }
 
 export const outletRule = string().required(() => i18n.t('outlets.choose'));

@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api, type Settings } from '../../../services/api';
 import { updateCachedQueries } from '../../../services/offline';
 
-const SETTINGS_QUERY_KEY = ['settings'];
+export const SETTINGS_QUERY_KEY = ['settings'];
 
 export function useSettings(): UseQueryResult<Settings> {
   return useQuery({
