@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Searchbar } from 'react-native-paper';
 
 import { createThemedStyles, radius, TOUCH_TARGET_SIZE, typography, useTheme } from '../../theme';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -35,6 +36,7 @@ export function SearchBox({
       aria-label={placeholder}
       searchAccessibilityLabel={placeholder}
       clearAccessibilityLabel={t('common.clearSearch')}
+      icon={() => <Icon name="magnify" size={24} />}
       placeholder={placeholder}
       placeholderTextColor={colors.secondaryText}
       value={value}
