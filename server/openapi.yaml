@@ -3265,6 +3265,8 @@ components:
       - out
       - correction
       type: string
+    'Null':
+      type: 'null'
     Outlet:
       type: object
       properties:
@@ -3723,15 +3725,21 @@ components:
         rowNumber:
           type: integer
         column:
-          $ref: '#/components/schemas/ImportColumn'
+          oneOf:
+          - $ref: '#/components/schemas/ImportColumn'
+          - $ref: '#/components/schemas/Null'
         code:
           $ref: '#/components/schemas/ImportRowErrorCode'
         value:
           type: string
           description: The cell; the name or phone when `column` is null.
+        rowLabel:
+          type: string
+          description: The row's item name or phone.
       required:
       - code
       - column
+      - rowLabel
       - rowNumber
       - value
     ReorderLine:
