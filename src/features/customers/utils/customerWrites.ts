@@ -39,5 +39,12 @@ export function openCustomerWriteEditor(
   navigation: Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>,
   write: CustomerWrite,
 ): void {
-  navigation.navigate('CustomerDetail', { customerId: write.recordId });
+  const params = { customerId: write.recordId, failedWriteId: write.id };
+  if (write.kind === 'registerCustomer') {
+    navigation.navigate('RegisterCustomer', { failedWriteId: write.id });
+  } else if (write.kind === 'logVisit') {
+    navigation.navigate('LogVisit', params);
+  } else {
+    navigation.navigate(write.body.type === 'redeem' ? 'RedeemPoints' : 'AdjustPoints', params);
+  }
 }

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { useInitialWrite } from '../../../hooks/useQueuedWrites';
+import { ApiError } from '../../../services/api';
+import { submitWrite, type QueuedWrite, type WriteRequest } from '../../../services/offline';
+import { getIsOnline } from '../../../stores/connectivity';
+import { useOutletNames, useOutletScope } from '../../outlets';
+import { getCustomerDisplayName } from '../utils/displayName';
+import { throwAsFieldError } from '../utils/serverErrors';
+import { useCustomer } from './useCustomer';
+
+export interface CounterParams {
+  customerId: string;
+  failedWriteId?: string;
+}
+
+type CounterRequest =
+  | Pick<WriteRequest<'logVisit'>, 'kind' | 'body'>
+  | Pick<WriteRequest<'createPointsEntry'>, 'kind' | 'body'>;
+
+interface CounterContext {
+  name: string;
+  subtitle: string;
+  /** Undefined when the phone does not know the customer. */
+  balance: number | undefined;
+  /** Empty under "All outlets", where the form asks for one. */
+  outletId: string;
+  failedWrite: QueuedWrite | undefined;
+  /** `debitPoints` is what the write takes from the balance. Offline, the balance must cover it. */
+  submit: (request: CounterRequest, debitPoints?: number) => Promise<{ isPending: boolean }>;
+}
+
+/** What the forms for a visit, a redemption and an adjustment share. */
+export function useCounterContext({ customerId, failedWriteId }: CounterParams): CounterContext {
+  const { t } = useTranslation();
+  const { customer } = useCustomer(customerId);
+  const failedWrite = useInitialWrite(failedWriteId);
+  const { outlet } = useOutletScope();
+  const getOutletName = useOutletNames();
+  const outletId = failedWrite?.outletId ?? outlet?.id ?? '';
+  const name = customer ? getCustomerDisplayName(customer) : (failedWrite?.recordLabel ?? '');
+  const balance = customer?.pointsBalance;
+
+  async function queueWrite(request: CounterRequest, debitPoints: number) {
+    if (!getIsOnline() && balance !== undefined && debitPoints > balance) {
+      throw new ApiError('insufficient_points', { details: { available: balance } });
+    }
+    return submitWrite(
+      { ...request, recordId: customerId, recordLabel: name, outletId: request.body.outletId },
+      failedWriteId,
+    );
+  }
+
+  return {
+    name,
+    subtitle: outletId
+      ? t('customers.form.subtitle', { name, outlet: getOutletName(outletId) })
+      : name,
+    balance,
+    outletId,
+    failedWrite,
+    submit: (request, debitPoints = 0) => queueWrite(request, debitPoints).catch(throwAsFieldError),
+  };
+}
