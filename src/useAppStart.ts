@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { customerResponseHandlers } from './features/customers';
+import { customerResponseHandlers, useDirectorySync } from './features/customers';
 import { stockResponseHandlers, usePhotoUploader } from './features/stock';
 import type { DeviceServices } from './services/device';
 import { startServices } from './services/startServices';
@@ -17,6 +17,7 @@ export function useAppStart(device: DeviceServices, apiUrl: string): AppStart {
   const [status, setStatus] = useState<AppStart['status']>('starting');
   const [attemptCount, setAttemptCount] = useState(0);
   usePhotoUploader(device, status === 'ready');
+  useDirectorySync(status === 'ready', device.crashReporter);
 
   useEffect(() => {
     const started = startServices({ device, apiUrl, responseHandlers }).then(

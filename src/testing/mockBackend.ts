@@ -13,6 +13,10 @@ export function mockBackend(profile: StaffProfile): MockApi {
   server.on('GET /outlets', buildListReply([BANGSAR, CHERAS]));
   server.on('GET /settings', { body: SETTINGS });
   server.on('GET /items', buildListReply([]));
+  server.on('GET /customers/directory', {
+    body: { isFull: true, rows: [], deletedIds: [], cursor: 'cursor-1' },
+  });
+  server.on('POST /customers/search', buildListReply([]));
   return server;
 }
 

@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 const DEFAULT_REGION = 'MY';
 
@@ -13,4 +13,9 @@ export function formatPhone(e164: string): string {
   const phone = parsePhoneNumberFromString(e164);
   if (!phone) return e164;
   return phone.country === DEFAULT_REGION ? phone.formatNational() : phone.formatInternational();
+}
+
+/** The digits of `text`, with full-width and Arabic ones converted to ASCII. */
+export function extractDigits(text: string): string {
+  return parseDigits(text);
 }

@@ -10,7 +10,11 @@ import { VoidVisitSheet } from './screens/VoidVisitSheet';
 export { customerResponseHandlers } from './hooks/customerCache';
 export { useDirectorySync } from './hooks/useDirectorySync';
 export { CustomersScreen } from './screens/CustomersScreen';
-export { describeCustomerWrite, isCustomerWrite, openCustomerWriteEditor } from './utils/customerWrites';
+export {
+  describeCustomerWrite,
+  isCustomerWrite,
+  openCustomerWriteEditor,
+} from './utils/customerWrites';
 export { getCustomerDisplayName } from './utils/displayName';
 
 export const customersScreens = {

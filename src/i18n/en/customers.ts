@@ -9,7 +9,7 @@ export const customers = {
     noMatchTitle: 'No customer matches “{{query}}”',
     noMatchHint: 'Check the spelling, or register them now.',
     noMatchOfflineHint:
-      'Only the customers saved on this phone were searched. If the number is already registered, the two are joined when you are online.',
+      'Only the customers saved on this phone were searched. You can register them now: a known number is never added twice.',
   },
   pointCount_one: '{{count, number}} point',
   pointCount_other: '{{count, number}} points',
@@ -43,15 +43,14 @@ export const customers = {
   },
   register: {
     title: 'Register customer',
-    // The notice is shown in both languages, whatever the app's language. Do not translate them.
-    privacyNoticeMalay: 'Butiran anda digunakan untuk mata ganjaran dan tawaran kami.',
-    privacyNoticeEnglish: 'Your details are used for our loyalty points and offers.',
     registered: '{{name}} is registered',
     alreadyRegistered: 'This number is already registered',
     merged: 'This number was already registered. Your changes are on this record.',
   },
   detail: {
     title: 'Customer',
+    balance_one: 'Balance: {{count, number}} point',
+    balance_other: 'Balance: {{count, number}} points',
     points_one: 'point',
     points_other: 'points',
     homeOutlet: 'Home outlet: {{outlet}}',
@@ -67,7 +66,6 @@ export const customers = {
     visits: 'Visits',
     ledger: 'Points',
     deletedHint: 'Their details were erased. The number can be registered again.',
-    unavailable: 'This customer is not saved on this phone. Try again when you are online.',
   },
   history: {
     noVisitsTitle: 'No visits yet',
@@ -88,6 +86,7 @@ export const customers = {
   form: {
     subtitle: '{{name}} · at {{outlet}}',
     balance: 'Points balance',
+    exceedsBalance: 'More than the balance',
     asOfLastSync: 'You are offline. This balance is as of the last sync.',
   },
   visit: {
@@ -106,6 +105,7 @@ export const customers = {
     points: 'Points to redeem',
     all: 'Use all',
     preview: 'Points left',
+    submitEmpty: 'Redeem points',
     submit_one: 'Redeem {{count, number}} point',
     submit_other: 'Redeem {{count, number}} points',
     done_one: '{{count, number}} point redeemed',
@@ -117,6 +117,7 @@ export const customers = {
     add: 'Add',
     remove: 'Remove',
     points: 'Points',
+    submitEmpty: 'Adjust points',
     submitAdd_one: 'Add {{count, number}} point',
     submitAdd_other: 'Add {{count, number}} points',
     submitRemove_one: 'Remove {{count, number}} point',
@@ -137,6 +138,7 @@ export const customers = {
     workerShortfall: 'These points were already used. Ask an admin to do this.',
     confirmTitle: 'Void this visit?',
     confirmMessage: 'Its points are taken back. It stays in the history, marked as voided.',
+    confirm: 'Void',
     voided: 'Visit voided',
     corrected: 'Visit corrected to {{amount}}',
   },

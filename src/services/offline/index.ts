@@ -9,7 +9,12 @@ export {
   retryWrite,
   takeOverWrites,
 } from './failedWrites';
-export { markQueriesStale, queryClient, updateCachedQueries } from './queryClient';
+export {
+  markQueriesStale,
+  queryClient,
+  resetQueriesContaining,
+  updateCachedQueries,
+} from './queryClient';
 export { CACHE_KEY_PREFIX } from './queryPersistence';
 export { deleteUnreadableWrites, findWrite, resolveRecordId } from './queueStorage';
 export { submitWrite, submitWrites } from './submitWrite';

@@ -41,3 +41,14 @@ export function updateCachedQueries<Data>(queryKey: QueryKey, update: (data: Dat
 export function markQueriesStale(): void {
   void queryClient.invalidateQueries({ refetchType: 'none' });
 }
+
+/** Erases every cached response that mentions one of `recordIds`, and refetches those in view. */
+export function resetQueriesContaining(recordIds: ReadonlySet<string>): void {
+  void queryClient.resetQueries({ predicate: (query) => containsAny(query.state.data, recordIds) });
+}
+
+function containsAny(data: unknown, values: ReadonlySet<string>): boolean {
+  if (typeof data === 'string') return values.has(data);
+  if (typeof data !== 'object' || data === null) return false;
+  return Object.values(data).some((child) => containsAny(child, values));
+}

@@ -25,6 +25,11 @@ export function BalancePreview({ balance, change, tone, label }: Props) {
     return <ResultPreview label={message} before={balance} after={null} tone="danger" />;
   }
   return (
-    <ResultPreview label={label ?? defaultLabel} before={balance} after={balance + change} tone={tone} />
+    <ResultPreview
+      label={label ?? defaultLabel}
+      before={balance}
+      after={balance + change}
+      tone={tone}
+    />
   );
 }

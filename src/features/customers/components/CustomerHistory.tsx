@@ -65,7 +65,9 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
   const emptyState = (
     <EmptyState
       icon={isVisitsTab ? 'receipt-text-outline' : 'star-outline'}
-      title={t(isVisitsTab ? 'customers.history.noVisitsTitle' : 'customers.history.noEntriesTitle')}
+      title={t(
+        isVisitsTab ? 'customers.history.noVisitsTitle' : 'customers.history.noEntriesTitle',
+      )}
       hint={t('customers.history.emptyHint')}
     />
   );
@@ -92,7 +94,11 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
         </View>
       }
       empty={
-        isKnown ? emptyState : <QueryFallback query={query} skeleton={<SkeletonRows rowCount={4} />} />
+        isKnown ? (
+          emptyState
+        ) : (
+          <QueryFallback query={query} skeleton={<SkeletonRows rowCount={4} />} />
+        )
       }
       footer={
         !isKnown && records.length > 0 ? (

@@ -10,7 +10,11 @@ import { formatPhone } from '../../../utils/phone';
 import { joinDetails } from '../../../utils/text';
 import type { CustomerListRow } from '../hooks/useCustomerList';
 
-export function CustomerRow({ customer, isPending, outletName }: CustomerListRow & { outletName: string }) {
+export function CustomerRow({
+  customer,
+  isPending,
+  outletName,
+}: CustomerListRow & { outletName: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const phone = formatPhone(customer.phone);
@@ -21,7 +25,10 @@ export function CustomerRow({ customer, isPending, outletName }: CustomerListRow
       leading={<Avatar name={customer.name} />}
       trailing={
         <View style={styles.badges}>
-          <View role="img" aria-label={t('customers.pointCount', { count: customer.pointsBalance })}>
+          <View
+            role="img"
+            aria-label={t('customers.pointCount', { count: customer.pointsBalance })}
+          >
             <Badge label={formatInteger(customer.pointsBalance)} icon="star" tone="warning" />
           </View>
           {isPending && <PendingBadge />}

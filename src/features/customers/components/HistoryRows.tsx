@@ -68,7 +68,9 @@ export function EntryRow({ entry, dateText, outletName, isPending, onPress }: En
   const { t } = useTranslation();
   const { title, note, icon, tone } = describeEntry(entry);
   const isReversed = entry.reversedById !== null;
-  const reversedText = t(entry.type === 'earn' ? 'customers.history.voided' : 'customers.history.reversed');
+  const reversedText = t(
+    entry.type === 'earn' ? 'customers.history.voided' : 'customers.history.reversed',
+  );
   const details = joinDetails(isReversed && reversedText, dateText, outletName, entry.staffName);
   const color = isReversed ? 'neutral' : tone;
   return (

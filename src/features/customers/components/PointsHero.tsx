@@ -29,7 +29,12 @@ export function PointsHero({ customer, isCrossOutlet, isPending }: Props) {
       <View style={styles.watermark}>
         <Icon name="star" size={170} color="headerWatermark" />
       </View>
-      <View role="img" accessible aria-label={t('customers.detail.balance', { count })} style={styles.balance}>
+      <View
+        role="img"
+        accessible
+        aria-label={t('customers.detail.balance', { count })}
+        style={styles.balance}
+      >
         <Text
           variant={count < LONG_BALANCE ? 'figureHero' : 'figureLarge'}
           color="onHeader"
@@ -44,10 +49,18 @@ export function PointsHero({ customer, isCrossOutlet, isPending }: Props) {
       <View style={styles.chips}>
         <HeroChip icon="home" text={outlet} label={t('customers.detail.homeOutlet', { outlet })} />
         {date && (
-          <HeroChip icon="cake-variant" text={date} label={t('customers.detail.birthday', { date })} />
+          <HeroChip
+            icon="cake-variant"
+            text={date}
+            label={t('customers.detail.birthday', { date })}
+          />
         )}
-        {isCrossOutlet && <HeroChip icon="swap-horizontal" text={t('customers.detail.crossOutlet')} />}
-        {customer.marketingOptOut && <HeroChip icon="bell-off" text={t('customers.detail.optedOut')} />}
+        {isCrossOutlet && (
+          <HeroChip icon="swap-horizontal" text={t('customers.detail.crossOutlet')} />
+        )}
+        {customer.marketingOptOut && (
+          <HeroChip icon="bell-off" text={t('customers.detail.optedOut')} />
+        )}
         {isPending && <HeroChip icon="clock-outline" text={t('common.pending')} />}
       </View>
     </View>

@@ -28,7 +28,8 @@ export function toEpochSeconds(instant: string): number {
 }
 
 export function parseDirectoryRow(row: CustomerDirectoryRow): DirectoryCustomer {
-  const [id, phone, name, day, month, year, firstOutletId, pointsBalance, isOptedOut, seconds] = row;
+  const [id, phone, name, day, month, year, firstOutletId, pointsBalance, isOptedOut, seconds] =
+    row;
   return {
     id,
     phone,

@@ -34,7 +34,8 @@ export function createDirectoryStorage(
     changedShardIndexes.clear();
     try {
       for (const [shardIndex, customers] of groupByShard(snapshot.customers, shardIndexes)) {
-        if (getSnapshot()) await AsyncStorage.setItem(KEY_PREFIX + shardIndex, encodeShard(customers));
+        if (getSnapshot())
+          await AsyncStorage.setItem(KEY_PREFIX + shardIndex, encodeShard(customers));
       }
     } catch (error) {
       // A later cursor must not be stored without these shards.

@@ -57,8 +57,16 @@ function encodeRow(customer: DirectoryCustomer, outletIds: string[]): string {
 }
 
 function decodeRow(row: string, outletIds: string[]): DirectoryCustomer {
-  const [id = '', phone = '', birthday = '', outlet = '', balance = '', optOut, time = '', ...name] =
-    row.split(' ');
+  const [
+    id = '',
+    phone = '',
+    birthday = '',
+    outlet = '',
+    balance = '',
+    optOut,
+    time = '',
+    ...name
+  ] = row.split(' ');
   return {
     id: decodeUuid(id),
     phone: phone.startsWith('+') ? phone : MALAYSIA_PREFIX + phone,

@@ -27,7 +27,10 @@ export interface Page<Row> {
 
 export type History<Row> = InfiniteData<Page<Row>>;
 
-export function getCustomerKey(customerId: string, part?: 'detail' | 'visits' | 'ledger'): QueryKey {
+export function getCustomerKey(
+  customerId: string,
+  part?: 'detail' | 'visits' | 'ledger',
+): QueryKey {
   return part ? ['customer', customerId, part] : ['customer', customerId];
 }
 

@@ -19,16 +19,19 @@ export function useCorrections(today: string): {
     getVisitOpener(visit) {
       if (visit.voidedAt !== null || !canReverseRecord(profile, visit, today)) return undefined;
       const { id: visitId, customerId, spendSen, pointsEarned } = visit;
-      return () => navigation.navigate('VoidVisit', { customerId, visitId, spendSen, pointsEarned });
+      return () =>
+        navigation.navigate('VoidVisit', { customerId, visitId, spendSen, pointsEarned });
     },
     getEntryOpener(entry) {
       const isAllowed =
-        canReverseRecord(profile, entry, today) && isEntryReversible(entry, profile?.role === 'admin');
+        canReverseRecord(profile, entry, today) &&
+        isEntryReversible(entry, profile?.role === 'admin');
       if (!isAllowed) return undefined;
       const { type, customerId, visitId, spendSen, points: pointsEarned } = entry;
       if (type !== 'earn') return () => navigation.navigate('ReverseEntry', { entry });
       if (visitId === null || spendSen === null) return undefined;
-      return () => navigation.navigate('VoidVisit', { customerId, visitId, spendSen, pointsEarned });
+      return () =>
+        navigation.navigate('VoidVisit', { customerId, visitId, spendSen, pointsEarned });
     },
   };
 }

@@ -9,10 +9,10 @@ import { getCustomerDisplayName } from '../utils/displayName';
 import { throwAsFieldError } from '../utils/serverErrors';
 import { useCustomer } from './useCustomer';
 
-export interface CounterParams {
+export type CounterParams = {
   customerId: string;
   failedWriteId?: string;
-}
+};
 
 type CounterRequest =
   | Pick<WriteRequest<'logVisit'>, 'kind' | 'body'>

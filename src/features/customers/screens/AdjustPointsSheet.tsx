@@ -51,7 +51,10 @@ export function AdjustPointsSheet({ route }: StaticScreenProps<CounterParams>) {
         { kind: 'createPointsEntry', body: { ...fields, type: 'adjust' } },
         -points,
       );
-      return { message: t('customers.adjust.done', { points: formatSignedInteger(points) }), isPending };
+      return {
+        message: t('customers.adjust.done', { points: formatSignedInteger(points) }),
+        isPending,
+      };
     },
   });
 

@@ -1,7 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryFallback, SkeletonBlock, SkeletonRows } from '../../../components/feedback';
+import {
+  EmptyState,
+  QueryFallback,
+  SkeletonBlock,
+  SkeletonRows,
+} from '../../../components/feedback';
 import { DetailScreen, ScrollBody } from '../../../components/shared';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { hasErrorCode } from '../../../services/api';

@@ -10,7 +10,11 @@ import { formatPhone } from '../../../utils/phone';
 import { CustomerFields } from '../components/CustomerFields';
 import type { CustomerSummary } from '../directory/directory';
 import { cacheEditedCustomer } from '../hooks/customerCache';
-import { buildCustomerChanges, buildCustomerSchema, toCustomerValues } from '../utils/customerFields';
+import {
+  buildCustomerChanges,
+  buildCustomerSchema,
+  toCustomerValues,
+} from '../utils/customerFields';
 import { throwAsFieldError } from '../utils/serverErrors';
 
 export function EditCustomerScreen({ route }: StaticScreenProps<{ customer: CustomerSummary }>) {

@@ -26,7 +26,10 @@ export function RedeemPointsSheet({ route }: StaticScreenProps<CounterParams>) {
     async onSubmit(values) {
       const count = readPoints(values.points);
       const { isPending } = await counter.submit(
-        { kind: 'createPointsEntry', body: { outletId: values.outletId, type: 'redeem', points: count } },
+        {
+          kind: 'createPointsEntry',
+          body: { outletId: values.outletId, type: 'redeem', points: count },
+        },
         count,
       );
       return { message: t('customers.redeem.done', { count }), isPending };
@@ -40,7 +43,9 @@ export function RedeemPointsSheet({ route }: StaticScreenProps<CounterParams>) {
       subtitle={counter.subtitle}
       form={form}
       submitLabel={
-        points > 0 ? t('customers.redeem.submit', { count: points }) : t('customers.redeem.submitEmpty')
+        points > 0
+          ? t('customers.redeem.submit', { count: points })
+          : t('customers.redeem.submitEmpty')
       }
     >
       <TextField

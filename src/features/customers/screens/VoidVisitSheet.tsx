@@ -20,12 +20,12 @@ import { confirmSpend, readSpendSen, spendRule } from '../utils/amounts';
 import { getCustomerDisplayName } from '../utils/displayName';
 import { previewVoid } from '../utils/history';
 
-interface Params {
+type Params = {
   customerId: string;
   visitId: string;
   spendSen: number;
   pointsEarned: number;
-}
+};
 
 interface Values {
   action: 'correct' | 'void';
@@ -65,7 +65,8 @@ export function VoidVisitSheet({ route }: StaticScreenProps<Params>) {
       if (correctedSpendSen === spendSen) {
         throw new FieldError('amount', t('customers.problems.amount.unchanged'));
       }
-      if (!(await (correctedSpendSen ? confirmSpend(correctedSpendSen) : confirmVoid()))) return null;
+      if (!(await (correctedSpendSen ? confirmSpend(correctedSpendSen) : confirmVoid())))
+        return null;
       const body = { correctedSpendSen, reason: reason.trim() || null };
       const { data } = await api.voidVisit({ path: { visitId }, body, headers });
       cacheCorrectedBalance(customerId, data.pointsBalance);

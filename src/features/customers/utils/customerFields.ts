@@ -52,10 +52,15 @@ interface SchemaOptions {
   currentPhone?: string;
 }
 
-export function buildCustomerSchema({ isBirthdayRequired = true, currentPhone }: SchemaOptions = {}): AnyObjectSchema {
+export function buildCustomerSchema({
+  isBirthdayRequired = true,
+  currentPhone,
+}: SchemaOptions = {}): AnyObjectSchema {
   return object({
     phone: string().test({
-      test: (text = '') => normalizePhone(text) !== null || (currentPhone !== undefined && text === formatPhone(currentPhone)),
+      test: (text = '') =>
+        normalizePhone(text) !== null ||
+        (currentPhone !== undefined && text === formatPhone(currentPhone)),
       message: () => i18n.t('customers.problems.invalid_phone'),
     }),
     name: buildOptionalTextRule(MAX_NAME_LENGTH),

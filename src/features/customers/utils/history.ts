@@ -20,7 +20,12 @@ export function describeEntry(entry: PointsEntry): EntryDescription {
   }
   switch (entry.type) {
     case 'earn':
-      return { title: i18n.t('customers.history.earned', { amount }), note, icon: 'plus', tone: 'success' };
+      return {
+        title: i18n.t('customers.history.earned', { amount }),
+        note,
+        icon: 'plus',
+        tone: 'success',
+      };
     case 'redeem':
       return { title: i18n.t('customers.history.redeemed'), note, icon: 'gift', tone: 'primary' };
     case 'adjust':

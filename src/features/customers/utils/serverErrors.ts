@@ -11,7 +11,8 @@ const FIELD_PROBLEMS = [
 
 /** Rethrows `error`, as a `FieldError` if it concerns one field of a customer form. */
 export function throwAsFieldError(error: unknown): never {
-  if (hasErrorCode(error, 'insufficient_points')) throw new FieldError('points', describeError(error));
+  if (hasErrorCode(error, 'insufficient_points'))
+    throw new FieldError('points', describeError(error));
   if (hasErrorCode(error, 'phone_exists')) throw new FieldError('phone', describeError(error));
 
   const details = hasErrorCode(error, 'validation_error') ? error.details : {};
