@@ -1,6 +1,6 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
 
-import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { AxiosError, getAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import type { QueuedWrite, WriteRequest } from '../../src/services/offline';
 import { createFakeDevice } from '../../src/testing/fakeDevice';
@@ -23,7 +23,7 @@ const FOREGROUND_INTERVAL_MS = 2;
 /** What the form that submitted a write learned. `interrupted`: the app was killed first. */
 export type FormOutcome = 'saved' | 'rejected' | 'notStored' | 'interrupted';
 
-const sendOverHttp = axios.getAdapter('http');
+const sendOverHttp = getAdapter('http');
 const waitForever = () => new Promise<never>(() => {});
 
 /** The app's real services on a disk and a network that fail, in a process that gets killed. */

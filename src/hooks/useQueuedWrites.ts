@@ -22,6 +22,18 @@ export function useFailedWrites(): QueuedWrite[] {
   );
 }
 
+/** Every stored write while nobody is signed in. */
+export function useOtherAccountsWrites(): QueuedWrite[] {
+  const ownerId = useProfile()?.id;
+  return useWriteQueueStore(
+    useShallow((state) => state.writes.filter((write) => write.ownerId !== ownerId)),
+  );
+}
+
+export function useUnreadableWriteCount(): number {
+  return useWriteQueueStore((state) => state.unreadableKeys.length);
+}
+
 /** The write that a form was opened to correct. It keeps its value after leaving the queue. */
 export function useInitialWrite(writeId: string | undefined): QueuedWrite | undefined {
   const [write] = useState(() => findWrite(writeId));

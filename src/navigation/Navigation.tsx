@@ -11,7 +11,7 @@ import { operationsScreens, operationsSheets } from '../features/operations';
 import { outletSheets } from '../features/outlets';
 import { ReportsScreen, reportsScreens, reportsSheets } from '../features/reports';
 import { StockScreen, stockScreens, stockSheets } from '../features/stock';
-import { syncScreens } from '../features/sync';
+import { syncScreens, syncSheets } from '../features/sync';
 import { useIsAdmin, useProfile } from '../stores/session';
 import { TabBar } from './TabBar';
 
@@ -60,6 +60,7 @@ const RootStack = createNativeStackNavigator({
       screenOptions: SHEET_OPTIONS,
       screens: {
         ...authSheets,
+        ...syncSheets,
         ...stockSheets,
         ...operationsSheets,
         ...customersSheets,

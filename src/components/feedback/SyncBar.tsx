@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useFailedWrites, useWaitingWrites } from '../../hooks/useQueuedWrites';
+import {
+  useFailedWrites,
+  useOtherAccountsWrites,
+  useUnreadableWriteCount,
+  useWaitingWrites,
+} from '../../hooks/useQueuedWrites';
 import { useIsOnline } from '../../stores/connectivity';
+import { useIsAdmin } from '../../stores/session';
 import { createThemedStyles, spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../shared/Icon';
@@ -16,7 +22,9 @@ export function SyncBar() {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const waitingWrites = useWaitingWrites();
-  const failedCount = useFailedWrites().length;
+  const failedCount = useFailedWrites().length + useUnreadableWriteCount();
+  const otherCount = useOtherAccountsWrites().length;
+  const isAdmin = useIsAdmin();
   const count = waitingWrites.length;
   // A write that is on its first attempt shows no bar, which would flash at every sale.
   const isDelayed = !isOnline || waitingWrites.some((write) => write.serverErrorCount > 0);
@@ -50,6 +58,7 @@ export function SyncBar() {
             count > 0 && t('common.statusBar.waiting', { count }),
           ),
         )}
+      {isAdmin && otherCount > 0 && renderBar('sync', t('sync.others.bar', { count: otherCount }))}
       {failedCount > 0 &&
         renderBar(
           'alert-circle-outline',

@@ -1,1 +1,77 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Sync',
+  lastSynced: 'Last synced: {{time}}',
+  neverSynced: 'Not synced yet',
+  dateTime: '{{date}}, {{time}}',
+  empty: {
+    title: 'Everything is sent',
+    hint: 'Changes that you make offline wait here until you are back online.',
+  },
+  waiting: {
+    title: 'Waiting to send',
+    offlineHint: 'Saved on this phone. They send in order when you are back online.',
+    onlineHint: 'Saved on this phone. They are being sent in order.',
+    stuck: 'The server keeps having a problem with this change, and later changes wait for it.',
+    moveToFailed: 'Move to Failed sync',
+  },
+  failed: {
+    title: 'Failed sync',
+    edit: 'Edit',
+    discard: 'Discard',
+    dependents_one: '{{count, number}} later change waits for this one:',
+    dependents_other: '{{count, number}} later changes wait for this one:',
+    retryQueued: 'It will be sent again when you are online',
+  },
+  discard: {
+    title: 'Discard this change?',
+    message: '“{{title}}” will not be sent. This cannot be undone.',
+    withDependents_one:
+      '“{{title}}” will not be sent, and neither will the {{count, number}} later change that waits for it. This cannot be undone.',
+    withDependents_other:
+      '“{{title}}” will not be sent, and neither will the {{count, number}} later changes that wait for it. This cannot be undone.',
+    mayBeSaved: 'It may have reached the server. Check the history before you enter it again.',
+    keep: 'Keep',
+    done: 'Discarded',
+  },
+  existingItem: {
+    action: 'Use the existing item',
+    dependents_one: 'Your {{count, number}} later change will be applied to the existing item.',
+    dependents_other: 'Your {{count, number}} later changes will be applied to the existing item.',
+    noChanges: 'The existing item stays as it is.',
+    question: 'What about the opening quantity of {{quantity, number}}?',
+    add: 'Add {{quantity, number}} to its stock',
+    addHint: 'This was extra stock.',
+    count: 'Set its stock to {{quantity, number}}',
+    countHint: 'This was everything in the outlet at the time.',
+    omit: 'Leave it out',
+    omitHint: 'Its stock already includes this.',
+    chooseOne: 'Choose one',
+    submit: 'Apply',
+    done: 'Moved to the existing item',
+  },
+  others: {
+    title: 'From other staff',
+    bar_one: '{{count, number}} change from other staff is waiting',
+    bar_other: '{{count, number}} changes from other staff are waiting',
+    count_one: '{{count, number}} change has not been sent',
+    count_other: '{{count, number}} changes have not been sent',
+    notice_one:
+      '{{count, number}} change by {{name}} is waiting on this phone. It sends when {{name}} signs in.',
+    notice_other:
+      '{{count, number}} changes by {{name}} are waiting on this phone. They send when {{name}} signs in.',
+    send: 'Send',
+    sendTitle: 'Send the changes by {{name}}?',
+    sendMessage: 'They keep their original times, and the history shows them under your name.',
+    discardTitle: 'Discard the changes by {{name}}?',
+    discardMessage_one: '{{count, number}} change will not be sent. This cannot be undone.',
+    discardMessage_other: '{{count, number}} changes will not be sent. This cannot be undone.',
+  },
+  unreadable: {
+    title_one: '{{count, number}} saved change cannot be read',
+    title_other: '{{count, number}} saved changes cannot be read',
+    reason: 'Update the app. If this stays, check the history and enter what is missing again.',
+    discardTitle: 'Discard what cannot be read?',
+    discardMessage: 'It will not be sent. This cannot be undone.',
+  },
+  photo: 'Photo',
+} as const;

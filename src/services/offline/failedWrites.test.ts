@@ -178,7 +178,7 @@ describe('a write whose request is in flight', () => {
 
   test('stays with the admin who took it over when it is then rejected', async () => {
     await switchToAdmin();
-    const takingOver = takeOverWrites(getWrites(), ADMIN.id);
+    const takingOver = takeOverWrites(getWrites(), ADMIN);
 
     await releaseReply(ONLY_THREE);
     await takingOver;

@@ -1,5 +1,5 @@
 /** Moves writes into and out of Failed sync. A creation takes the writes that depend on it along. */
-import type { ErrorDescription, MovementCreateRequest } from '../api';
+import type { ErrorDescription, MovementCreateRequest, StaffProfile } from '../api';
 import { deleteWrites, findWrite, getWrites, saveRecordIdAlias, saveWrites } from './queueStorage';
 import { lockRecords } from './recordLocks';
 import { findDependents, type QueuedWrite } from './writes';
@@ -56,10 +56,12 @@ export function redirectDependents(
   });
 }
 
-/** Lets the admin `ownerId` send writes that other people left on this phone. */
-export function takeOverWrites(writes: QueuedWrite[], ownerId: string): Promise<void> {
+/** Lets `admin` send writes that other people left on this phone. */
+export function takeOverWrites(writes: QueuedWrite[], admin: StaffProfile): Promise<void> {
+  // The server records a write under the account that sends it.
+  const owner = { ownerId: admin.id, authorName: admin.displayName };
   return changeWrites(writes, (current) =>
-    saveWrites(current.map((write) => ({ ...write, ownerId }))),
+    saveWrites(current.map((write) => ({ ...write, ...owner }))),
   );
 }
 

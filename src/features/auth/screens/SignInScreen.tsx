@@ -11,6 +11,7 @@ import { signIn } from '../../../services/session';
 import { useSessionStore } from '../../../stores/session';
 import { spacing } from '../../../theme';
 import { buildEmailRule } from '../../../utils/validation';
+import { WaitingWritesNotice } from '../../sync';
 import { SignInPage } from '../components/SignInPage';
 import { passwordRule } from '../utils/passwordRule';
 
@@ -37,6 +38,7 @@ export function SignInScreen() {
   return (
     <SignInPage>
       {hasExpired && <Banner icon="clock-alert-outline" message={t('errors.not_authenticated')} />}
+      <WaitingWritesNotice />
       <Card style={styles.card}>
         <Text role="heading" variant="heading">
           {t('auth.signIn')}

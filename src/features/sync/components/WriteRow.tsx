@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { IconTile, Row } from '../../../components/shared';
+import type { QueuedWrite } from '../../../services/offline';
+import type { PhotoUpload } from '../../stock';
+import { useWriteSubtitle } from '../hooks/useWriteSubtitle';
+import { describeUpload, describeWrite } from '../utils/describeWrite';
+
+interface Props {
+  write: QueuedWrite | PhotoUpload;
+  trailing?: ReactNode;
+}
+
+export function WriteRow({ write, trailing }: Props) {
+  const { title, icon, tone } = 'kind' in write ? describeWrite(write) : describeUpload(write);
+  return (
+    <Row
+      title={title}
+      subtitle={useWriteSubtitle(write)}
+      leading={<IconTile content={{ icon }} tone={tone} shape="circle" size={36} />}
+      trailing={trailing}
+    />
+  );
+}
