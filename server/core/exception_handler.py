@@ -1,5 +1,6 @@
 """Gives every failure the one error shape, `{code, message, details}`."""
 
+import json
 import logging
 import math
 from typing import Any
@@ -58,7 +59,7 @@ def _convert_exception(exception: Exception) -> ApiError | None:
         case ApiError():
             return exception
         case exceptions.ValidationError():
-            details: Any = exception.get_full_details()
+            details = _replace_surrogates(exception.get_full_details())
             return ApiError(
                 ErrorCode.VALIDATION_ERROR,
                 "The request has invalid fields.",
@@ -93,6 +94,11 @@ def _convert_exception(exception: Exception) -> ApiError | None:
                 status_code=status.HTTP_503_SERVICE_UNAVAILABLE,
             )
     return None
+
+
+def _replace_surrogates(details: Any) -> Any:
+    """A message can quote the input, whose lone surrogates have no UTF-8 encoding."""
+    return json.loads(json.dumps(details, ensure_ascii=False).encode(errors="replace"))
 
 
 def _serialize_error(error: ApiError) -> dict[str, Any]:

@@ -58,3 +58,9 @@ def test_unexpected_exception_returns_500_without_its_text(admin_api):
 def test_unavailable_database_returns_503(admin_api):
     with patch("outlets.selectors.list_outlets", side_effect=OperationalError):
         assert_error(admin_api.get("/outlets"), 503, "service_unavailable")
+
+
+def test_lone_surrogate_quoted_in_a_message_is_replaced(admin_api):
+    response = admin_api.post("/staff", r'{"role": "a\ud800"}', content_type="application/json")
+
+    assert response.json()["details"]["role"][0]["message"] == '"a?" is not a valid choice.'
