@@ -10,7 +10,6 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@sentry',
   '@shopify/flash-list',
-  'gifted-charts-core',
 ];
 
 function createProject(platform) {
