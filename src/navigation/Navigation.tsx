@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { ActivityScreen, activityScreens, activitySheets } from '../features/activity';
+import { ActivityScreen, activityScreens } from '../features/activity';
 import { AdminScreen, adminScreens, adminSheets } from '../features/admin';
 import { authSheets, signedOutScreens, signedOutSheets } from '../features/auth';
 import { CustomersScreen, customersScreens, customersSheets } from '../features/customers';
@@ -64,7 +64,6 @@ const RootStack = createNativeStackNavigator({
         ...stockSheets,
         ...operationsSheets,
         ...customersSheets,
-        ...activitySheets,
         ...reportsSheets,
       },
     },

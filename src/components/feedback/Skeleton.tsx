@@ -56,6 +56,19 @@ export function SkeletonRows({ rowCount = 7 }: { rowCount?: number }) {
   );
 }
 
+/** The shape of a `StatisticGrid` of four tiles. */
+export function SkeletonTiles() {
+  return (
+    <View style={styles.tiles}>
+      {Array.from({ length: 4 }, (_, index) => (
+        <View key={index} style={styles.tile}>
+          <SkeletonBlock height={90} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
   block: { borderRadius: radius.input },
@@ -66,5 +79,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.md,
   },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flexBasis: '40%', flexGrow: 1 },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -13,6 +13,8 @@ export const common = {
   pending: 'Pending',
   savedPending: 'Saved on this phone. It sends when you are online.',
   needsConnection: 'This needs a connection. Try again when you are online.',
+  notCounted_one: '{{count, number}} change on this phone is not counted until it is sent.',
+  notCounted_other: '{{count, number}} changes on this phone are not counted until they are sent.',
   changesTo: 'changes to',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',

@@ -1,0 +1,57 @@
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
+import { api, pagingOptions } from '../../../services/api';
+
+const QUERY_ROOT = 'activity';
+
+export interface DayQuery {
+  outletId: string;
+  date: string;
+}
+
+interface BirthdayQuery {
+  month: number;
+  outletId?: string;
+  fromDay?: number;
+  limit?: number;
+}
+
+export function useActivity(query: DayQuery) {
+  return useQuery({
+    queryKey: [QUERY_ROOT, 'totals', query],
+    queryFn: async () => (await api.getActivity({ query })).data,
+  });
+}
+
+export function useDayVisits(query: DayQuery) {
+  return useInfiniteQuery({
+    ...pagingOptions,
+    queryKey: [QUERY_ROOT, 'visits', query],
+    queryFn: async ({ pageParam: cursor }) =>
+      (await api.listDayVisits({ query: { ...query, cursor } })).data,
+    select: ({ pages }) => pages.flatMap((page) => page.results),
+  });
+}
+
+export function useBirthdays(query: BirthdayQuery) {
+  return useInfiniteQuery({
+    ...pagingOptions,
+    queryKey: [QUERY_ROOT, 'birthdays', query],
+    queryFn: async ({ pageParam: cursor }) =>
+      (await api.listBirthdays({ query: { ...query, cursor } })).data,
+    select: ({ pages }) => ({
+      customers: pages.flatMap((page) => page.results),
+      totalCount: pages[0]?.totalCount ?? 0,
+    }),
+  });
+}
+
+/** Keeps a screen's activity queries current, and returns its pull-to-refresh handler. */
+export function useActivityRefresh(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  useRefetchOnFocus([QUERY_ROOT]);
+  useRefetchAfterSync(QUERY_ROOT);
+  return () => queryClient.refetchQueries({ queryKey: [QUERY_ROOT], type: 'active' });
+}
