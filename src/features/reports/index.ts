@@ -1,4 +1,7 @@
+import { ExportPdfSheet } from './screens/ExportPdfSheet';
+import { ReportItemsScreen } from './screens/ReportItemsScreen';
+
 export { ReportsScreen } from './screens/ReportsScreen';
 
-export const reportsScreens = {};
-export const reportsSheets = {};
+export const reportsScreens = { ReportItems: ReportItemsScreen };
+export const reportsSheets = { ExportPdf: ExportPdfSheet };

@@ -1,7 +1,6 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
-import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
+import { useLiveQueries } from '../../../hooks/useLiveQueries';
 import { api, pagingOptions } from '../../../services/api';
 
 const QUERY_ROOT = 'activity';
@@ -48,10 +47,6 @@ export function useBirthdays(query: BirthdayQuery) {
   });
 }
 
-/** Keeps a screen's activity queries current, and returns its pull-to-refresh handler. */
 export function useActivityRefresh(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  useRefetchOnFocus([QUERY_ROOT]);
-  useRefetchAfterSync(QUERY_ROOT);
-  return () => queryClient.refetchQueries({ queryKey: [QUERY_ROOT], type: 'active' });
+  return useLiveQueries(QUERY_ROOT);
 }

@@ -1,0 +1,39 @@
+import type { StockReportRow } from '../../../services/api';
+import { formatAmount } from '../../../utils/money';
+import { formatInteger, formatSignedInteger } from '../../../utils/numbers';
+
+export const STOCK_FIGURES = [
+  'openingQuantity',
+  'inQuantity',
+  'outQuantity',
+  'correctionQuantity',
+  'closingQuantity',
+] as const;
+
+export const VISIT_FIGURES = [
+  'visitCount',
+  'visitorCount',
+  'registrationCount',
+  'crossOutletVisitCount',
+  'spendSen',
+  'pointsEarned',
+  'pointsRedeemed',
+] as const;
+
+/** The name of a numeric field of a report's rows. */
+export type FigureName = (typeof STOCK_FIGURES)[number] | (typeof VISIT_FIGURES)[number];
+
+/** Formats a table cell. Money has no `RM`, which its column heading carries. */
+export function formatFigure(name: FigureName | 'soldQuantity', value: number): string {
+  if (name === 'spendSen') return formatAmount(value);
+  return name === 'correctionQuantity' ? formatSignedInteger(value) : formatInteger(value);
+}
+
+export function calculatePercent(part: number, whole: number): number {
+  return Math.round((part / whole) * 100);
+}
+
+export function selectMostMovedRows(rows: StockReportRow[], rowCount: number): StockReportRow[] {
+  const countMoved = (row: StockReportRow) => row.inQuantity + row.outQuantity;
+  return [...rows].sort((first, second) => countMoved(second) - countMoved(first)).slice(0, rowCount);
+}
