@@ -20,18 +20,38 @@ async function openPreviousMonth(page: Page) {
   await page.getByRole('button', { name: 'Previous month' }).click();
 }
 
-test('a stock-out that syncs after a later count shows as out, with no correction', async ({ page, arrange }) => {
+test('a stock-out that syncs after a later count shows as out, with no correction', async ({
+  page,
+  arrange,
+}) => {
   const item = await arrange.createItem(await arrange.createOutlet(), { openingQuantity: 0 });
   const getTime = (hour: number) => `${getPreviousMonthEnd()}T${hour}:00:00+08:00`;
-  await arrange.createMovement(item, { type: 'in', reason: 'delivery', quantity: 10, occurredAt: getTime(10) });
-  await arrange.createMovement(item, { type: 'correction', reason: 'count', countedQuantity: 8, occurredAt: getTime(15) });
-  await arrange.createMovement(item, { type: 'out', reason: 'sale', quantity: 2, occurredAt: getTime(14) });
+  await arrange.createMovement(item, {
+    type: 'in',
+    reason: 'delivery',
+    quantity: 10,
+    occurredAt: getTime(10),
+  });
+  await arrange.createMovement(item, {
+    type: 'correction',
+    reason: 'count',
+    countedQuantity: 8,
+    occurredAt: getTime(15),
+  });
+  await arrange.createMovement(item, {
+    type: 'out',
+    reason: 'sale',
+    quantity: 2,
+    occurredAt: getTime(14),
+  });
   await signIn(page, ADMIN);
 
   await openTab(page, 'Reports');
   await openPreviousMonth(page);
 
-  await expect(page.getByLabel('Tiger Beer 320ml, Opening 0, In 10, Out 2, Corrections 0, Closing 8')).toBeVisible();
+  await expect(
+    page.getByLabel('Tiger Beer 320ml, Opening 0, In 10, Out 2, Corrections 0, Closing 8'),
+  ).toBeVisible();
   expect(await readPdfText(page)).toContain('Tiger Beer 320ml Beer can 0 10 2 0 8');
   expect((await readCsvLines(page))[1]).toBe('Tiger Beer 320ml,Beer,can,0,10,2,0,8');
 });
@@ -43,8 +63,14 @@ test.describe('on a phone set to UTC', () => {
     const outlet = await arrange.createOutlet();
     const customer = await arrange.registerCustomer(outlet);
     const lastDay = getPreviousMonthEnd();
-    await arrange.logVisit(customer, outlet, { spendSen: 1000, occurredAt: `${lastDay}T15:59:59Z` });
-    await arrange.logVisit(customer, outlet, { spendSen: 2000, occurredAt: `${lastDay}T16:00:00Z` });
+    await arrange.logVisit(customer, outlet, {
+      spendSen: 1000,
+      occurredAt: `${lastDay}T15:59:59Z`,
+    });
+    await arrange.logVisit(customer, outlet, {
+      spendSen: 2000,
+      occurredAt: `${lastDay}T16:00:00Z`,
+    });
     await signIn(page, ADMIN);
 
     await openTab(page, 'Activity');
@@ -78,10 +104,20 @@ test('two redemptions do not multiply two visits', async ({ page, arrange, admin
   expect((await readCsvLines(page))[1]).toBe('Outlet A,2,1,1,0,30.00,30,10');
 });
 
-test('a corrected visit counts once, at the corrected amount', async ({ page, arrange, adminClient }) => {
+test('a corrected visit counts once, at the corrected amount', async ({
+  page,
+  arrange,
+  adminClient,
+}) => {
   const outlet = await arrange.createOutlet();
-  const { visit } = await arrange.logVisit(await arrange.registerCustomer(outlet), outlet, { spendSen: 45900 });
-  await voidVisit({ client: adminClient, path: { visitId: visit.id }, body: { correctedSpendSen: 4590 } });
+  const { visit } = await arrange.logVisit(await arrange.registerCustomer(outlet), outlet, {
+    spendSen: 45900,
+  });
+  await voidVisit({
+    client: adminClient,
+    path: { visitId: visit.id },
+    body: { correctedSpendSen: 4590 },
+  });
   await signIn(page, ADMIN);
 
   await openTab(page, 'Activity');
@@ -92,7 +128,10 @@ test('a corrected visit counts once, at the corrected amount', async ({ page, ar
   expect((await readCsvLines(page))[1]).toBe('Outlet A,1,1,1,0,45.90,45,0');
 });
 
-test('item names stay text in the PDF and the CSV, and -20 stays a number', async ({ page, arrange }) => {
+test('item names stay text in the PDF and the CSV, and -20 stays a number', async ({
+  page,
+  arrange,
+}) => {
   const outlet = await arrange.createOutlet();
   await arrange.createItem(outlet, { name: '<b>Kopi & Teh</b>' });
   const item = await arrange.createItem(outlet, { name: '=1+1', openingQuantity: 30 });
@@ -109,7 +148,10 @@ test('item names stay text in the PDF and the CSV, and -20 stays a number', asyn
   ]);
 });
 
-test('a customer who visits two outlets is one visitor, and the second visit is marked', async ({ page, arrange }) => {
+test('a customer who visits two outlets is one visitor, and the second visit is marked', async ({
+  page,
+  arrange,
+}) => {
   const homeOutlet = await arrange.createOutlet();
   const otherOutlet = await arrange.createOutlet('Outlet B');
   const customer = await arrange.registerCustomer(homeOutlet);
@@ -161,7 +203,9 @@ test.describe('a PDF of 2,000 rows with long and Chinese names', () => {
     await openTab(page, 'Reports');
   });
 
-  test('prints as many pages as it numbers, each with headings, and loses no row', async ({ page }) => {
+  test('prints as many pages as it numbers, each with headings, and loses no row', async ({
+    page,
+  }) => {
     const pages = await printPages(await sharePdf(page));
 
     expect(pages.map((text) => text.match(/Page \d+ of \d+/g))).toEqual(
@@ -179,7 +223,9 @@ test.describe('a PDF of 2,000 rows with long and Chinese names', () => {
         .filter((cell) => {
           const footer = cell.closest('section')?.querySelector('footer');
           const footerTop = footer?.getBoundingClientRect().top ?? 0;
-          return cell.scrollWidth > cell.clientWidth || cell.getBoundingClientRect().bottom > footerTop;
+          return (
+            cell.scrollWidth > cell.clientWidth || cell.getBoundingClientRect().bottom > footerTop
+          );
         })
         .map((cell) => cell.textContent),
     );

@@ -8,7 +8,10 @@ test("acceptance check 10: Activity counts today's registrations and visits, and
 }) => {
   const outlet = await arrange.createOutlet();
   const { day, month } = splitDate(toLocalDate(Date.now()));
-  const aisyah = await arrange.registerCustomer(outlet, { name: 'Aisyah', birthday: { day, month } });
+  const aisyah = await arrange.registerCustomer(outlet, {
+    name: 'Aisyah',
+    birthday: { day, month },
+  });
   const daniel = await arrange.registerCustomer(outlet, {
     name: 'Daniel',
     birthday: { day: 1, month: (month % 12) + 1 },

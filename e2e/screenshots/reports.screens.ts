@@ -2,14 +2,23 @@ import type { Page } from '@playwright/test';
 
 import { splitDate, toLocalDate } from '../../src/utils/calendar';
 import { ADMIN, DEMO_WORKERS, expect, signIn } from '../support';
-import { openTab, openVisitReport, printPages, selectAllOutlets, sharePdf } from '../support/reports';
+import {
+  openTab,
+  openVisitReport,
+  printPages,
+  selectAllOutlets,
+  sharePdf,
+} from '../support/reports';
 import { test } from '../support/screenshotFixtures';
 
 const FIGURE_URLS = /\/(activity|birthdays|reports)\?/;
 const TABS = ['Activity', 'Reports'] as const;
 
 async function scrollToText(page: Page, text: string) {
-  await page.getByText(text, { exact: true }).last().evaluate((element) => element.scrollIntoView());
+  await page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView());
 }
 
 test('activity', async ({ page, context, capture }) => {

@@ -29,7 +29,11 @@ export function formatPeriod(period: ReportPeriod, localDate: string): string {
 }
 
 /** As `formatPeriod`, but the last two days are `Today, 4 Mar` and `Yesterday, 3 Mar`. */
-export function formatRelativePeriod(period: ReportPeriod, localDate: string, today: string): string {
+export function formatRelativePeriod(
+  period: ReportPeriod,
+  localDate: string,
+  today: string,
+): string {
   const isNamedDay = period === 'day' && [today, addDays(today, -1)].includes(localDate);
   if (!isNamedDay) return formatPeriod(period, localDate);
   return i18n.t('dates.namedDay', {

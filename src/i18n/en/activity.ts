@@ -53,7 +53,8 @@ export const activity = {
     cannotOpenWhatsApp: 'WhatsApp could not be opened. The number is {{phone}}.',
     greeting: {
       today: 'Happy birthday from all of us at {{outlet}}! We hope to see you soon.',
-      todayNamed: 'Happy birthday, {{name}}, from all of us at {{outlet}}! We hope to see you soon.',
+      todayNamed:
+        'Happy birthday, {{name}}, from all of us at {{outlet}}! We hope to see you soon.',
       month: 'Happy birthday month from all of us at {{outlet}}! We hope to see you soon.',
       monthNamed:
         'Happy birthday month, {{name}}, from all of us at {{outlet}}! We hope to see you soon.',

@@ -16,7 +16,11 @@ export const reports = {
       title: 'No visits in this period',
       hint: 'Choose another date, or register a customer and log their visit.',
     },
-    previous: { day: 'See the day before', month: 'See the month before', year: 'See the year before' },
+    previous: {
+      day: 'See the day before',
+      month: 'See the month before',
+      year: 'See the year before',
+    },
   },
   metric: 'Figure in the chart',
   metrics: {
@@ -133,7 +137,8 @@ export const reports = {
     pageCount_one: 'A4 · {{count, number}} page',
     pageCount_other: 'A4 · {{count, number}} pages',
     creating: 'Creating the PDF…',
-    failed: 'The report could not be exported. Check that the phone has free space, then try again.',
+    failed:
+      'The report could not be exported. Check that the phone has free space, then try again.',
     emailBody: 'The report is attached: {{report}}.',
   },
   pdf: {

@@ -23,7 +23,10 @@ export function UpcomingBirthdays({ today }: { today: string }) {
 
   return (
     <View>
-      <SectionHeader title={t('activity.birthdays.title')} action={count > 0 ? seeAll : undefined} />
+      <SectionHeader
+        title={t('activity.birthdays.title')}
+        action={count > 0 ? seeAll : undefined}
+      />
       {birthdays.data ? (
         <RowGroup>
           {birthdays.data.customers.map((customer) => (

@@ -5,10 +5,10 @@ import { api, pagingOptions } from '../../../services/api';
 
 const QUERY_ROOT = 'activity';
 
-export interface DayQuery {
+export type DayQuery = {
   outletId: string;
   date: string;
-}
+};
 
 interface BirthdayQuery {
   month: number;

@@ -8,7 +8,10 @@ import { formatFigure, type FigureName } from '../utils/figures';
 /** Up to this many figures fit beside a row's name at 320 dp. With more, the name is above them. */
 const MAX_INLINE_COLUMN_COUNT = 3;
 
-const FIGURE_COLORS: Partial<Record<FigureName, ColorName>> = { inQuantity: 'success', outQuantity: 'danger' };
+const FIGURE_COLORS: Partial<Record<FigureName, ColorName>> = {
+  inQuantity: 'success',
+  outQuantity: 'danger',
+};
 
 interface HeadingProps {
   columns: readonly FigureName[];

@@ -5,7 +5,6 @@ import { Text } from '../../../components/shared';
 import type { StockOutReasonTotal } from '../../../services/api';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { formatInteger } from '../../../utils/numbers';
-import { getReasonLabel } from '../../stock';
 import { calculatePercent } from '../utils/figures';
 
 interface Props extends StockOutReasonTotal {
@@ -20,7 +19,7 @@ export function OutReasonRow({ reason, outQuantity, totalOutQuantity }: Props) {
     <View accessible style={styles.row}>
       <View style={styles.texts}>
         <Text variant="bodyStrong" style={styles.reason}>
-          {getReasonLabel(reason)}
+          {t(`stock.reasons.${reason}`)}
         </Text>
         <Text variant="caption" color="secondaryText">
           {percent === 0 ? t('reports.underOnePercent') : t('reports.percent', { percent })}

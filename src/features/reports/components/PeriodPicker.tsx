@@ -23,7 +23,10 @@ export function PeriodPicker({ value, onChange }: Props) {
       </View>
       <PickerOverlay
         label={t('reports.period')}
-        options={PERIODS.map((period) => ({ value: period, label: t(`reports.periods.${period}`) }))}
+        options={PERIODS.map((period) => ({
+          value: period,
+          label: t(`reports.periods.${period}`),
+        }))}
         value={value}
         onChange={onChange}
       />

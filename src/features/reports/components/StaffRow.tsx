@@ -15,7 +15,11 @@ export function StaffRow({ staff }: { staff: StaffReportRow }) {
   }
 
   const lines = [
-    ['redemptions', staff.redeemCount, describeAmount('points', staff.pointsRedeemed, formatInteger)],
+    [
+      'redemptions',
+      staff.redeemCount,
+      describeAmount('points', staff.pointsRedeemed, formatInteger),
+    ],
     ['voids', staff.voidCount, formatMoney(staff.voidedSpendSen)],
     ['adjustments', staff.adjustmentCount, describeAmount('points', staff.pointsAdjusted)],
     ['corrections', staff.correctionCount, describeAmount('units', staff.correctionQuantity)],

@@ -18,11 +18,36 @@ export function StockBalanceCard({ totals }: { totals: StockReportTotals }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const lines: Line[] = [
-    { name: 'openingQuantity', value: formatInteger(totals.openingQuantity), icon: 'package-variant', tone: 'neutral' },
-    { name: 'inQuantity', value: formatSignedInteger(totals.inQuantity), icon: 'arrow-down', tone: 'success' },
-    { name: 'outQuantity', value: formatSignedInteger(-totals.outQuantity), icon: 'arrow-up', tone: 'danger' },
-    { name: 'correctionQuantity', value: formatSignedInteger(totals.correctionQuantity), icon: 'clipboard-check-outline', tone: 'warning' },
-    { name: 'closingQuantity', value: formatInteger(totals.closingQuantity), icon: 'package-variant-closed', tone: 'primary' },
+    {
+      name: 'openingQuantity',
+      value: formatInteger(totals.openingQuantity),
+      icon: 'package-variant',
+      tone: 'neutral',
+    },
+    {
+      name: 'inQuantity',
+      value: formatSignedInteger(totals.inQuantity),
+      icon: 'arrow-down',
+      tone: 'success',
+    },
+    {
+      name: 'outQuantity',
+      value: formatSignedInteger(-totals.outQuantity),
+      icon: 'arrow-up',
+      tone: 'danger',
+    },
+    {
+      name: 'correctionQuantity',
+      value: formatSignedInteger(totals.correctionQuantity),
+      icon: 'clipboard-check-outline',
+      tone: 'warning',
+    },
+    {
+      name: 'closingQuantity',
+      value: formatInteger(totals.closingQuantity),
+      icon: 'package-variant-closed',
+      tone: 'primary',
+    },
   ];
 
   return (

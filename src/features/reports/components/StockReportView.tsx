@@ -5,7 +5,7 @@ import { IconTile, Row, RowValue } from '../../../components/shared';
 import type { StockReport } from '../../../services/api';
 import { formatInteger } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
-import { CATEGORY_LOOKS, getCategoryLabel } from '../../stock';
+import { CATEGORY_APPEARANCES, getCategoryLabel } from '../../stock';
 import type { ReportQuery } from '../hooks/reportQueries';
 import { selectMostMovedRows, STOCK_FIGURES } from '../utils/figures';
 import { FigureTable } from './FigureTable';
@@ -53,7 +53,7 @@ export function StockReportView({ report, query }: { report: StockReport; query:
             leading={
               <IconTile
                 content={{ text: String(index + 1) }}
-                tone={CATEGORY_LOOKS[category].tone}
+                tone={CATEGORY_APPEARANCES[category].tone}
                 size={36}
               />
             }

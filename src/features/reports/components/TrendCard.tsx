@@ -9,7 +9,7 @@ import { spacing, type Tone } from '../../../theme';
 import { findPeak, listMetrics, type Change, type MetricName } from '../utils/metrics';
 import { BarChart } from './BarChart';
 
-const CHANGE_LOOKS: Record<Change['direction'], { icon: IconName; tone: Tone }> = {
+const CHANGE_APPEARANCES: Record<Change['direction'], { icon: IconName; tone: Tone }> = {
   up: { icon: 'arrow-up', tone: 'success' },
   down: { icon: 'arrow-down', tone: 'danger' },
   level: { icon: 'equal', tone: 'neutral' },
@@ -42,7 +42,7 @@ export function TrendCard({ report }: { report: Report }) {
         </View>
         {change && (
           <View style={styles.change}>
-            <Badge label={change.text} {...CHANGE_LOOKS[change.direction]} />
+            <Badge label={change.text} {...CHANGE_APPEARANCES[change.direction]} />
           </View>
         )}
       </View>
@@ -63,7 +63,12 @@ export function TrendCard({ report }: { report: Report }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.md },
-  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.sm },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.sm,
+  },
   metricName: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   change: { maxWidth: '100%', paddingVertical: spacing.xs },
 });

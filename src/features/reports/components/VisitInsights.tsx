@@ -80,7 +80,9 @@ export function VisitInsights({ query }: { query: ReportQuery }) {
         )}
       </RowSection>
       <RowSection title={t('reports.insights.byStaff')}>
-        {staff?.map((row) => <StaffRow key={row.staffId} staff={row} />)}
+        {staff?.map((row) => (
+          <StaffRow key={row.staffId} staff={row} />
+        ))}
       </RowSection>
     </>
   );

@@ -62,7 +62,12 @@ export function VisitReportView({ report }: { report: VisitReport }) {
       {rows.length > 1 && (
         <Section title={t('reports.visits.customersByOutlet')}>
           <FigureTable
-            columns={['visitorCount', 'registrationCount', 'crossOutletVisitCount', 'pointsRedeemed']}
+            columns={[
+              'visitorCount',
+              'registrationCount',
+              'crossOutletVisitCount',
+              'pointsRedeemed',
+            ]}
             rows={rows}
             totals={totals}
           />

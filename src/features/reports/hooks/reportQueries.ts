@@ -7,13 +7,13 @@ import { getPeriodStart } from '../../../utils/period';
 
 const QUERY_ROOT = 'reports';
 
-export interface ReportQuery {
+export type ReportQuery = {
   type: Report['type'];
   period: ReportPeriod;
   /** The first day of the period. */
   date: string;
   outletId: string;
-}
+};
 
 export function useReport(query: ReportQuery): UseQueryResult<Report> {
   return useQuery({

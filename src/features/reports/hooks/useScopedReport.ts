@@ -17,7 +17,8 @@ export function useScopedReport(query: ReportQuery): ScopedReportResult {
   const { t } = useTranslation();
   const getOutletName = useOutletNames();
   const result = useReport(query);
-  const outletName = query.outletId === ALL_OUTLETS ? t('outlets.all') : getOutletName(query.outletId);
+  const outletName =
+    query.outletId === ALL_OUTLETS ? t('outlets.all') : getOutletName(query.outletId);
   return {
     result,
     source: result.data && { report: result.data, outletName, fetchedAt: result.dataUpdatedAt },

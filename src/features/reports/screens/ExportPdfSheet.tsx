@@ -37,7 +37,9 @@ function ExportActions({ source }: { source: ScopedReport }) {
       <View aria-live="polite" style={styles.file}>
         <Row
           title={buildFileName(source, 'pdf')}
-          subtitle={runningAction ? t('reports.export.creating') : t('reports.export.pageCount', { count })}
+          subtitle={
+            runningAction ? t('reports.export.creating') : t('reports.export.pageCount', { count })
+          }
           leading={<IconTile content={{ icon: 'file-pdf-box' }} tone="danger" />}
         />
       </View>

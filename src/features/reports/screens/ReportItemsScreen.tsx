@@ -30,7 +30,13 @@ export function ReportItemsScreen({ route: { params: query } }: StaticScreenProp
     <DetailScreen
       title={t('reports.types.stock')}
       subtitle={joinDetails(formatPeriod(query.period, query.date), source?.outletName)}
-      hero={<SearchBox placeholder={t('reports.stock.search')} value={searchText} onChangeText={setSearchText} />}
+      hero={
+        <SearchBox
+          placeholder={t('reports.stock.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
     >
       <View style={styles.headings}>
         <FigureHeadings columns={STOCK_FIGURES} />

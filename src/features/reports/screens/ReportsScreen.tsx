@@ -77,7 +77,13 @@ function ReportsBody() {
         />
         <View style={styles.periodControls}>
           <PeriodPicker value={period} onChange={setPeriod} />
-          <DateStepper period={period} date={date} today={today} onChange={selectDate} style={styles.stepper} />
+          <DateStepper
+            period={period}
+            date={date}
+            today={today}
+            onChange={selectDate}
+            style={styles.stepper}
+          />
         </View>
         <UncountedWritesBanner />
         {source ? (

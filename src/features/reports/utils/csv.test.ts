@@ -13,7 +13,9 @@ test('the stock CSV has a byte order mark, headings, and negative figures as num
 });
 
 test('money has two decimals and no thousands separator', () => {
-  expect(buildReportCsv(buildVisitReport()).split('\r\n')[1]).toBe('Bangsar,2,1,1,0,1234.50,1234,15');
+  expect(buildReportCsv(buildVisitReport()).split('\r\n')[1]).toBe(
+    'Bangsar,2,1,1,0,1234.50,1234,15',
+  );
 });
 
 test.each([

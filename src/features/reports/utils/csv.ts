@@ -14,7 +14,9 @@ export function buildReportCsv(report: Report): string {
   const table = buildMainTable(report);
   const data = table.rows.map(({ labels, figures }) => [
     ...labels,
-    ...figures.map(({ column, value }) => (column === 'spendSen' ? (value / 100).toFixed(2) : value)),
+    ...figures.map(({ column, value }) =>
+      column === 'spendSen' ? (value / 100).toFixed(2) : value,
+    ),
   ]);
   const csv = unparse({ fields: listHeadings(table), data }, { escapeFormulae: FORMULA_PATTERN });
   return BYTE_ORDER_MARK + csv;

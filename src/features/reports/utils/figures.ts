@@ -35,5 +35,7 @@ export function calculatePercent(part: number, whole: number): number {
 
 export function selectMostMovedRows(rows: StockReportRow[], rowCount: number): StockReportRow[] {
   const countMoved = (row: StockReportRow) => row.inQuantity + row.outQuantity;
-  return [...rows].sort((first, second) => countMoved(second) - countMoved(first)).slice(0, rowCount);
+  return [...rows]
+    .sort((first, second) => countMoved(second) - countMoved(first))
+    .slice(0, rowCount);
 }

@@ -29,7 +29,10 @@ export function describeReport({ report, outletName }: ScopedReport): string {
 }
 
 /** `stock-bangsar-2027-01.pdf` */
-export function buildFileName({ report, outletName }: ScopedReport, extension: 'pdf' | 'csv'): string {
+export function buildFileName(
+  { report, outletName }: ScopedReport,
+  extension: 'pdf' | 'csv',
+): string {
   const outletWords = outletName.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   const date = report.startDate.slice(0, ISO_DATE_LENGTHS[report.period]);
   return `${[report.type, ...outletWords, date].join('-')}.${extension}`;

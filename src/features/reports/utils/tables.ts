@@ -1,7 +1,7 @@
 /** A report as tables of labels and numbers, which the PDF and the CSV both render. */
 import { i18n } from '../../../i18n';
 import type { Report, StockReport, VisitReport } from '../../../services/api';
-import { getCategoryLabel, getReasonLabel } from '../../stock';
+import { getCategoryLabel } from '../../stock';
 import { STOCK_FIGURES, VISIT_FIGURES, type FigureName } from './figures';
 import { describeBucket } from './metrics';
 
@@ -72,7 +72,7 @@ function buildReasonTable({ outReasons, totals }: StockReport): Table {
     labelColumns: ['reason'],
     figureColumns: ['outQuantity'],
     records: outReasons,
-    getLabels: (row) => [getReasonLabel(row.reason)],
+    getLabels: (row) => [i18n.t(`stock.reasons.${row.reason}`)],
     totals,
   });
 }
