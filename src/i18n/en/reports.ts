@@ -91,7 +91,6 @@ export const reports = {
     byCategory: 'By category',
     byReason: 'Stock out by reason',
     bestSellers: 'Best sellers',
-    sold: 'sold',
     note: 'Opening + in − out + corrections = closing. Reversed movements are left out.',
   },
   visits: {

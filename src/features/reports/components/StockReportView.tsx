@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, Row, RowValue } from '../../../components/shared';
 import type { StockReport } from '../../../services/api';
 import { formatInteger } from '../../../utils/numbers';
-import { joinDetails } from '../../../utils/text';
-import { CATEGORY_APPEARANCES, getCategoryLabel } from '../../stock';
+import { CATEGORY_APPEARANCES, formatUnit, getCategoryLabel } from '../../stock';
 import type { ReportQuery } from '../hooks/reportQueries';
 import { selectMostMovedRows, STOCK_FIGURES } from '../utils/figures';
 import { FigureTable } from './FigureTable';
@@ -39,7 +38,7 @@ export function StockReportView({ report, query }: { report: StockReport; query:
           rows={selectMostMovedRows(rows, PREVIEW_ROW_COUNT).map((row) => ({
             key: row.productId,
             name: row.name,
-            detail: row.unit,
+            detail: formatUnit(row.unit, row.closingQuantity),
             figures: row,
           }))}
         />
@@ -49,7 +48,7 @@ export function StockReportView({ report, query }: { report: StockReport; query:
           <Row
             key={productId}
             title={name}
-            subtitle={joinDetails(getCategoryLabel(category), unit)}
+            subtitle={getCategoryLabel(category)}
             leading={
               <IconTile
                 content={{ text: String(index + 1) }}
@@ -58,7 +57,10 @@ export function StockReportView({ report, query }: { report: StockReport; query:
               />
             }
             trailing={
-              <RowValue value={formatInteger(soldQuantity)} caption={t('reports.stock.sold')} />
+              <RowValue
+                value={formatInteger(soldQuantity)}
+                caption={formatUnit(unit, soldQuantity)}
+              />
             }
           />
         ))}

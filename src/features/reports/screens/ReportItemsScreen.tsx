@@ -8,6 +8,7 @@ import { CardList, DetailScreen, SearchBox } from '../../../components/shared';
 import { spacing } from '../../../theme';
 import { formatPeriod } from '../../../utils/period';
 import { joinDetails } from '../../../utils/text';
+import { formatUnit, searchItems } from '../../stock';
 import { FigureHeadings, FigureRow } from '../components/FigureTable';
 import { useReportRefresh, type ReportQuery } from '../hooks/reportQueries';
 import { useScopedReport } from '../hooks/useScopedReport';
@@ -20,11 +21,10 @@ export function ReportItemsScreen({ route: { params: query } }: StaticScreenProp
   const refreshReports = useReportRefresh();
   const [searchText, setSearchText] = useState('');
   const report = result.data;
-  const rows = useMemo(() => {
-    const term = searchText.trim().toLowerCase();
-    if (report?.type !== 'stock') return [];
-    return report.rows.filter((row) => row.name.toLowerCase().includes(term));
-  }, [report, searchText]);
+  const rows = useMemo(
+    () => (report?.type === 'stock' ? searchItems(report.rows, searchText) : []),
+    [report, searchText],
+  );
 
   return (
     <DetailScreen
@@ -45,7 +45,12 @@ export function ReportItemsScreen({ route: { params: query } }: StaticScreenProp
         items={rows}
         getKey={(row) => row.productId}
         renderItem={(row) => (
-          <FigureRow columns={STOCK_FIGURES} name={row.name} detail={row.unit} figures={row} />
+          <FigureRow
+            columns={STOCK_FIGURES}
+            name={row.name}
+            detail={formatUnit(row.unit, row.closingQuantity)}
+            figures={row}
+          />
         )}
         onRefresh={refreshReports}
         empty={

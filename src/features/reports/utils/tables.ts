@@ -1,7 +1,13 @@
 /** A report as tables of labels and numbers, which the PDF and the CSV both render. */
 import { i18n } from '../../../i18n';
-import type { Report, StockReport, VisitReport } from '../../../services/api';
-import { getCategoryLabel } from '../../stock';
+import type {
+  BestSeller,
+  Report,
+  StockReport,
+  StockReportRow,
+  VisitReport,
+} from '../../../services/api';
+import { formatUnit, getCategoryLabel } from '../../stock';
 import { STOCK_FIGURES, VISIT_FIGURES, type FigureName } from './figures';
 import { describeBucket } from './metrics';
 
@@ -44,13 +50,17 @@ export function listHeadings({ labelColumns, figureColumns }: Table): string[] {
   return [...labelColumns, ...figureColumns].map((column) => i18n.t(`reports.columns.${column}`));
 }
 
+function listItemLabels({ name, category, unit }: BestSeller | StockReportRow): string[] {
+  return [name, getCategoryLabel(category), formatUnit(unit, 1)];
+}
+
 function buildItemTable({ rows, totals }: StockReport): Table {
   return buildTable({
     title: i18n.t('reports.stock.byItem'),
     labelColumns: ['item', 'category', 'unit'],
     figureColumns: STOCK_FIGURES,
     records: rows,
-    getLabels: (row) => [row.name, getCategoryLabel(row.category), row.unit],
+    getLabels: listItemLabels,
     totals,
   });
 }
@@ -83,7 +93,7 @@ function buildBestSellerTable({ bestSellers }: StockReport): Table {
     labelColumns: ['item', 'category', 'unit'],
     figureColumns: ['soldQuantity'],
     records: bestSellers,
-    getLabels: (row) => [row.name, getCategoryLabel(row.category), row.unit],
+    getLabels: listItemLabels,
   });
 }
 

@@ -4,11 +4,9 @@ import type { Category, Item } from '../../../services/api';
 const BARCODE_FRAGMENT_PATTERN = /^\S{6,}$/;
 
 /** Keeps the rows whose name has every word of `query`, in any case and order, or whose barcode has it. */
-export function searchItems<Row extends Pick<Item, 'name' | 'category' | 'barcode'>>(
-  rows: readonly Row[],
-  query: string,
-  category?: Category,
-): Row[] {
+export function searchItems<
+  Row extends Pick<Item, 'name' | 'category'> & Partial<Pick<Item, 'barcode'>>,
+>(rows: readonly Row[], query: string, category?: Category): Row[] {
   const text = normalizeText(query).trim();
   const words = text.split(/\s+/);
   const canBeBarcode = BARCODE_FRAGMENT_PATTERN.test(text);
