@@ -167,6 +167,15 @@ test('a customer who visits two outlets is one visitor, and the second visit is 
   await expect(page.getByText(/Outlet B · Mei Ling · Cross-outlet/)).toBeVisible();
 });
 
+test("an item's figures are drawn under its name", async ({ page, arrange }) => {
+  await arrange.createItem(await arrange.createOutlet(), { openingQuantity: 48 });
+  await signIn(page, ADMIN);
+
+  await openTab(page, 'Reports');
+
+  await expect(page.getByLabel('Tiger Beer 320ml, Opening').getByText('48').last()).toBeVisible();
+});
+
 test('a tap on the chart shows the value of that bar', async ({ page, arrange }) => {
   await arrange.createOutlet();
   await page.route('**/reports?*', (route) => route.fulfill({ json: buildStockReport() }));

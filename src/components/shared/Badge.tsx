@@ -9,15 +9,21 @@ interface Props {
   tone?: Tone;
   icon?: IconName;
   isSolid?: boolean;
+  maxLineCount?: number;
 }
 
-export function Badge({ label, tone = 'primary', icon, isSolid = false }: Props) {
+export function Badge({ label, tone = 'primary', icon, isSolid = false, maxLineCount = 1 }: Props) {
   const { colors, tints } = useTheme();
   const contentColor = isSolid ? 'onTone' : tone;
   return (
     <View style={[styles.badge, { backgroundColor: isSolid ? colors[tone] : tints[tone] }]}>
       {icon && <Icon name={icon} size={14} color={contentColor} />}
-      <Text variant="captionStrong" color={contentColor} numberOfLines={1}>
+      <Text
+        variant="captionStrong"
+        color={contentColor}
+        numberOfLines={maxLineCount}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -33,4 +39,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.pill,
   },
+  label: { flexShrink: 1 },
 });

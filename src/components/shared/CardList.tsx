@@ -73,6 +73,7 @@ export function CardList<Item>({
   return (
     <FlashList
       {...refreshProps}
+      tabIndex={0}
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}

@@ -5,8 +5,7 @@ export const reports = {
   periods: { day: 'Day', month: 'Month', year: 'Year' },
   dateRange: '{{start}} – {{end}}',
   total: 'Total',
-  percent: '{{percent, number}}%',
-  underOnePercent: 'Under 1%',
+  share: { percent: '{{percent, number}}%', nearZero: 'Under 1%', nearWhole: 'Over 99%' },
   empty: {
     stock: {
       title: 'No stock in this period',

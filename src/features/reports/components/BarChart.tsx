@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 
 import { Text } from '../../../components/shared';
-import { createThemedStyles, spacing } from '../../../theme';
+import { createThemedStyles, radius, spacing } from '../../../theme';
 import { findPeak, type Bar } from '../utils/metrics';
 
-const PLOT_HEIGHT = 112;
+const PLOT_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 2;
 const TICK_WIDTH = 72;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -32,13 +32,18 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
 
   return (
     <View style={styles.chart}>
-      <View aria-hidden style={styles.readout}>
-        <Text variant="small" color="secondaryText">
-          {selectedBar?.label}
-        </Text>
-        <Text variant="label" color="primary">
-          {selectedBar?.formattedValue}
-        </Text>
+      <View aria-hidden style={styles.readoutLine}>
+        {/* The two spacers slide the readout towards its bar without letting it leave the card. */}
+        <View style={{ flex: selectedIndex }} />
+        <View style={styles.readout}>
+          <Text variant="caption" color="primary">
+            {selectedBar?.label}
+          </Text>
+          <Text variant="captionStrong" color="primary">
+            {selectedBar?.formattedValue}
+          </Text>
+        </View>
+        <View style={{ flex: bars.length - 1 - selectedIndex }} />
       </View>
       <View
         accessible
@@ -89,9 +94,17 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, tints }) => ({
   chart: { gap: spacing.xs },
-  readout: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
+  readoutLine: { flexDirection: 'row' },
+  readout: {
+    flexDirection: 'row',
+    gap: 6,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: tints.primary,
+  },
   plot: { height: PLOT_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
   bar: {
     flex: 1,

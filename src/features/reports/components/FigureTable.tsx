@@ -22,7 +22,7 @@ interface HeadingProps {
 export function FigureHeadings({ columns, nameHeading }: HeadingProps) {
   const { t } = useTranslation();
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, styles.line]}>
       {columns.length <= MAX_INLINE_COLUMN_COUNT && (
         <Text variant="captionStrong" color="secondaryText" style={styles.inlineName}>
           {nameHeading}
@@ -68,24 +68,31 @@ export function FigureRow<Column extends FigureName>({
   });
   const label = [name, ...cells.map(({ heading, text }) => `${heading} ${text}`)].join(', ');
 
+  const nameText = (
+    <Text variant="label" style={isInline && styles.inlineName}>
+      {name}
+      {detail ? <Text variant="caption" color="secondaryText">{`  ${detail}`}</Text> : null}
+    </Text>
+  );
+
   return (
     <View accessible role="group" aria-label={label} style={styles.row}>
-      <Text variant="label" style={isInline ? styles.inlineName : styles.stackedName}>
-        {name}
-        {detail ? <Text variant="caption" color="secondaryText">{`  ${detail}`}</Text> : null}
-      </Text>
-      {cells.map(({ column, text }) => (
-        <Text
-          key={column}
-          variant={isTotal || column === 'closingQuantity' ? 'label' : 'small'}
-          color={figures[column] === 0 ? 'secondaryText' : (FIGURE_COLORS[column] ?? 'text')}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={[styles.cell, column === 'spendSen' && styles.moneyCell]}
-        >
-          {text}
-        </Text>
-      ))}
+      {!isInline && nameText}
+      <View style={styles.line}>
+        {isInline && nameText}
+        {cells.map(({ column, text }) => (
+          <Text
+            key={column}
+            variant={isTotal || column === 'closingQuantity' ? 'label' : 'small'}
+            color={figures[column] === 0 ? 'secondaryText' : (FIGURE_COLORS[column] ?? 'text')}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={[styles.cell, column === 'spendSen' && styles.moneyCell]}
+          >
+            {text}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -118,16 +125,9 @@ export function FigureTable<Column extends FigureName>({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    rowGap: 2,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-  },
+  row: { rowGap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  line: { flexDirection: 'row', alignItems: 'center' },
   inlineName: { flex: 1.3 },
-  stackedName: { width: '100%' },
   cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
   moneyCell: { flex: 1.6 },
 });

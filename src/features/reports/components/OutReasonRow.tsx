@@ -5,7 +5,7 @@ import { Text } from '../../../components/shared';
 import type { StockOutReasonTotal } from '../../../services/api';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { formatInteger } from '../../../utils/numbers';
-import { calculatePercent } from '../utils/figures';
+import { calculatePercent, formatShare } from '../utils/figures';
 
 interface Props extends StockOutReasonTotal {
   totalOutQuantity: number;
@@ -22,7 +22,7 @@ export function OutReasonRow({ reason, outQuantity, totalOutQuantity }: Props) {
           {t(`stock.reasons.${reason}`)}
         </Text>
         <Text variant="caption" color="secondaryText">
-          {percent === 0 ? t('reports.underOnePercent') : t('reports.percent', { percent })}
+          {formatShare(outQuantity, totalOutQuantity)}
         </Text>
         <Text variant="figureSmall">{formatInteger(outQuantity)}</Text>
       </View>

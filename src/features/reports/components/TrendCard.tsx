@@ -42,7 +42,7 @@ export function TrendCard({ report }: { report: Report }) {
         </View>
         {change && (
           <View style={styles.change}>
-            <Badge label={change.text} {...CHANGE_APPEARANCES[change.direction]} />
+            <Badge label={change.text} maxLineCount={2} {...CHANGE_APPEARANCES[change.direction]} />
           </View>
         )}
       </View>

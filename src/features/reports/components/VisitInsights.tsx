@@ -9,7 +9,7 @@ import { formatMoney } from '../../../utils/money';
 import { formatInteger } from '../../../utils/numbers';
 import { getCustomerDisplayName } from '../../customers';
 import { useReportInsights, type ReportQuery } from '../hooks/reportQueries';
-import { calculatePercent } from '../utils/figures';
+import { formatShare } from '../utils/figures';
 import { RowSection } from './Section';
 import { StaffRow } from './StaffRow';
 
@@ -48,13 +48,7 @@ export function VisitInsights({ query }: { query: ReportQuery }) {
               count: visitorCount,
             })}
             leading={<IconTile content={{ icon: 'account-heart' }} tone="cyan" />}
-            trailing={
-              <RowValue
-                value={t('reports.percent', {
-                  percent: calculatePercent(returningVisitorCount, visitorCount),
-                })}
-              />
-            }
+            trailing={<RowValue value={formatShare(returningVisitorCount, visitorCount)} />}
           />
         )}
         {pointsOutstanding !== null && (

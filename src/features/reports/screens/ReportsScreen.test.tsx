@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ExportedFile } from '../../../services/device';
 import { createFakeDevice } from '../../../testing/fakeDevice';
-import { fillField, flushUpdates, press } from '../../../testing/interactions';
+import { flushUpdates, press } from '../../../testing/interactions';
 import { mockBackend } from '../../../testing/mockBackend';
 import { WORKER } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
@@ -67,7 +67,8 @@ test('See all finds an item that the preview leaves out', async () => {
   await openReports({ report: buildStockReport(rows) });
 
   await press('See all 6');
-  await fillField('Search items', 'kop');
+  fireEvent.changeText(screen.getByPlaceholderText('Search items'), 'kop');
+  await flushUpdates();
 
   expect(screen.getAllByLabelText(/, Opening /).map((row) => row.props['aria-label'])).toEqual([
     'Kopi, Opening 100, In 24, Out 6, Corrections −20, Closing 98',

@@ -1,3 +1,4 @@
+import { i18n } from '../../../i18n';
 import type { StockReportRow } from '../../../services/api';
 import { formatAmount } from '../../../utils/money';
 import { formatInteger, formatSignedInteger } from '../../../utils/numbers';
@@ -31,6 +32,14 @@ export function formatFigure(name: FigureName | 'soldQuantity', value: number): 
 
 export function calculatePercent(part: number, whole: number): number {
   return Math.round((part / whole) * 100);
+}
+
+/** `42%`. A share that is neither none nor all never rounds to 0% or 100%. */
+export function formatShare(part: number, whole: number): string {
+  const percent = calculatePercent(part, whole);
+  if (percent === 0 && part > 0) return i18n.t('reports.share.nearZero');
+  if (percent === 100 && part < whole) return i18n.t('reports.share.nearWhole');
+  return i18n.t('reports.share.percent', { percent });
 }
 
 export function selectMostMovedRows(rows: StockReportRow[], rowCount: number): StockReportRow[] {
