@@ -60,6 +60,16 @@ export class Arrange {
     return (await sdk.createMovement({ client: this.client, path, body })).data;
   }
 
+  /** The items must be of one outlet, which is the sender. */
+  async sendTransfer(toOutlet: Identified, lines: [item: sdk.Item, quantity: number][]) {
+    const body: sdk.TransferCreateRequest = {
+      fromOutletId: lines[0]?.[0].outletId ?? '',
+      toOutletId: toOutlet.id,
+      lines: lines.map(([item, quantity]) => ({ itemId: item.id, quantity })),
+    };
+    return (await sdk.sendTransfer({ client: this.client, body })).data;
+  }
+
   /** The default phone numbers are 012-345 6789, 012-345 6790 and so on. */
   async registerCustomer(outlet: Identified, fields: Partial<sdk.CustomerCreateRequest> = {}) {
     const body: sdk.CustomerCreateRequest = {

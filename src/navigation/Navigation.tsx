@@ -7,7 +7,11 @@ import { AdminScreen, adminScreens, adminSheets } from '../features/admin';
 import { authSheets, signedOutScreens, signedOutSheets } from '../features/auth';
 import { CustomersScreen, customersScreens, customersSheets } from '../features/customers';
 import { importsScreens, importsSheets } from '../features/imports';
-import { operationsScreens, operationsSheets } from '../features/operations';
+import {
+  IncomingTransferBanner,
+  operationsScreens,
+  operationsSheets,
+} from '../features/operations';
 import { outletSheets } from '../features/outlets';
 import { ReportsScreen, reportsScreens, reportsSheets } from '../features/reports';
 import { StockScreen, stockScreens, stockSheets } from '../features/stock';
@@ -26,11 +30,16 @@ const SHEET_OPTIONS = {
 const useIsSignedIn = (): boolean => useProfile() !== undefined;
 const useIsSignedOut = (): boolean => useProfile() === undefined;
 
+// The banner is passed in because the operations feature already imports the stock feature.
+function StockTab() {
+  return <StockScreen banner={<IncomingTransferBanner />} />;
+}
+
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: {
-    Stock: StockScreen,
+    Stock: StockTab,
     Customers: CustomersScreen,
     Activity: ActivityScreen,
     Reports: ReportsScreen,

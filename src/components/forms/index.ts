@@ -1,3 +1,4 @@
+export { BarcodeField } from './BarcodeField';
 export { CheckboxField } from './CheckboxField';
 export { EmailField } from './EmailField';
 export { FieldError } from './FieldError';

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
 import { createThemedStyles, radius, TOUCH_TARGET_SIZE, typography, useTheme } from '../../theme';
@@ -14,6 +15,7 @@ interface Props {
   inputMode?: 'search' | 'tel';
   /** A button at the right end, shown while the box is empty. */
   action?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchBox({
@@ -23,6 +25,7 @@ export function SearchBox({
   onSubmit,
   inputMode,
   action,
+  ref,
 }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -33,6 +36,7 @@ export function SearchBox({
 
   return (
     <Searchbar
+      ref={ref}
       aria-label={placeholder}
       searchAccessibilityLabel={placeholder}
       clearAccessibilityLabel={t('common.clearSearch')}

@@ -14,7 +14,7 @@ export { ItemRow } from './components/ItemRow';
 export { ItemThumbnail } from './components/ItemThumbnail';
 export { QuantityField } from './components/QuantityField';
 export { cacheItem } from './hooks/itemQueries';
-export { useLowStockCount, useOutletItems } from './hooks/useItems';
+export { useLowStockCount, useOutletItems, useScopeItems } from './hooks/useItems';
 export type { PhotoUpload } from './photos/photoQueue';
 export { describePhotoFailure, usePhotoUploader, usePhotoUploads } from './photos/usePhotoUploads';
 export { StockScreen } from './screens/StockScreen';

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, SelectField, TextField, type Form } from '../../../components/forms';
+import {
+  BarcodeField,
+  FieldRow,
+  SelectField,
+  TextField,
+  type Form,
+} from '../../../components/forms';
 import { getCategoryOptions } from '../utils/categories';
 import type { ProductValues } from '../utils/itemForm';
 
@@ -50,13 +56,7 @@ export function PackagingFields({ form }: Props) {
         icon="package-variant-closed"
         inputMode="numeric"
       />
-      <TextField
-        {...form.bindField('barcode')}
-        label={t('stock.form.barcode')}
-        icon="barcode"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <BarcodeField {...form.bindField('barcode')} label={t('stock.form.barcode')} />
     </>
   );
 }
