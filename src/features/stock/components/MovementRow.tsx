@@ -34,6 +34,11 @@ export function MovementRow({ entry, onReverse }: Props) {
       }
       trailing={
         <>
+          {onReverse && (
+            <View role="img" aria-label={t('stock.reversal.submit')}>
+              <Icon name="undo-variant" size={18} />
+            </View>
+          )}
           <View style={styles.figures}>
             <RowValue
               value={formatSignedInteger(entry.quantityDelta)}
@@ -43,11 +48,6 @@ export function MovementRow({ entry, onReverse }: Props) {
             {entry.isPending && <PendingBadge />}
             {entry.reversed && <Badge label={t('stock.badges.reversed')} tone="neutral" />}
           </View>
-          {onReverse && (
-            <View role="img" aria-label={t('stock.reversal.submit')} style={styles.action}>
-              <Icon name="chevron-right" size={18} />
-            </View>
-          )}
         </>
       }
       onPress={onReverse}
@@ -56,7 +56,5 @@ export function MovementRow({ entry, onReverse }: Props) {
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', gap: spacing.xs },
-  // Sits in the row's padding, so that the figures of all rows stay aligned.
-  action: { position: 'absolute', right: -spacing.lg },
+  figures: { minWidth: 68, alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -3,9 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 
 import { askConfirmation, useToast } from '../../../components/feedback';
-import { useDevice, type PhotoOrigin } from '../../../services/device';
+import { useDevice, type PhotoOrigin, type PhotoPickResult } from '../../../services/device';
 import { getSession } from '../../../stores/session';
 import type { AddItemValues } from '../utils/itemForm';
 import { enqueuePhoto, type PhotoRequest } from './photoQueue';
@@ -16,6 +17,16 @@ export type PhotoTarget =
 
 function getDraftKey(): string {
   return `draft/photoTarget/1/${getSession()?.profile.id}`;
+}
+
+function waitForForeground(): Promise<void> {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
 }
 
 /** Returns the handler of the Camera and Gallery buttons. */
@@ -35,23 +46,33 @@ export function usePhotoPicker(
       confirmLabel: t('stock.photo.openSettings'),
       cancelLabel: t('stock.photo.skip'),
     });
-    if (opensSettings) await links.openSettings();
+    if (!opensSettings) return;
+    await links.openSettings();
+    // iOS ends the process when its camera permission changes, so the draft stays until the return.
+    await waitForForeground();
+  }
+
+  async function launchPicker(origin: PhotoOrigin, draftKey: string): Promise<PhotoPickResult> {
+    isPicking.current = true;
+    try {
+      await AsyncStorage.setItem(draftKey, JSON.stringify(target));
+      return await photos.pickPhoto(origin);
+    } finally {
+      isPicking.current = false;
+    }
   }
 
   return async function pickPhoto(origin) {
     if (isPicking.current) return;
-    isPicking.current = true;
     const draftKey = getDraftKey();
     try {
-      await AsyncStorage.setItem(draftKey, JSON.stringify(target));
-      const result = await photos.pickPhoto(origin);
+      const result = await launchPicker(origin, draftKey);
       if (result.status === 'picked') await onPicked(result.fileName);
       if (result.status === 'denied') await explainDenial();
     } catch (error) {
       crashReporter.reportError(error);
       toast.showError(t('stock.photo.pickFailed'));
     }
-    isPicking.current = false;
     await AsyncStorage.removeItem(draftKey).catch(crashReporter.reportError);
   };
 }
