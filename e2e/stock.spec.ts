@@ -194,3 +194,19 @@ test('an offline stock-out that a later count includes leaves the count', async 
   await expect(getItemQuantity(page, '7 cans')).toBeVisible();
   await expect(page.getByText('Already included in a count')).toBeVisible();
 });
+
+for (const [action, reasons] of [
+  ['Stock In', ['Delivery', 'Transfer', 'Other']],
+  ['Stock Out', ['Sale', 'Damage', 'Transfer', 'Other']],
+] as const) {
+  test(`${action} offers only its own reasons`, async ({ page, shop }) => {
+    await shop.open();
+    await getItemRow(page).click();
+
+    await getButton(page, action).click();
+
+    await expect(page.getByRole('combobox', { name: 'Reason' }).locator('option')).toHaveText([
+      ...reasons,
+    ]);
+  });
+}
