@@ -18,22 +18,25 @@ export function ActionMenu({ actions }: { actions: MenuAction[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const button = (
+    <IconButton
+      icon="dots-vertical"
+      color="onHeader"
+      label={t('common.moreActions')}
+      onPress={() => setIsOpen(true)}
+    />
+  );
+  // A Menu that mounts closed plays its closing animation, which cancels an early opening.
+  if (!isOpen) return button;
 
   return (
     <Menu
-      visible={isOpen}
+      visible
       onDismiss={() => setIsOpen(false)}
       overlayAccessibilityLabel={t('common.close')}
       anchorPosition="bottom"
       contentStyle={styles.menu}
-      anchor={
-        <IconButton
-          icon="dots-vertical"
-          color="onHeader"
-          label={t('common.moreActions')}
-          onPress={() => setIsOpen(true)}
-        />
-      }
+      anchor={button}
     >
       {actions.map(({ label, icon, onPress, isDestructive }) => (
         <Menu.Item
