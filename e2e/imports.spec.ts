@@ -1,0 +1,182 @@
+import { createOutlet, listItems, searchCustomers } from '../src/services/api/generated';
+import { ADMIN, expect, signIn, test } from './support';
+import { chooseCsv, openAdminSection, readSharedText } from './support/admin';
+
+const ITEMS_CSV =
+  'Name,Category,Unit,In stock\nMilo 240ml,Drinks,can,24\nTwisties,Snacks,pack,-3\n';
+
+test.describe('with one outlet', () => {
+  test.beforeEach(async ({ page, arrange }) => {
+    await arrange.createOutlet();
+    await signIn(page, ADMIN);
+    await openAdminSection(page, 'Import');
+  });
+
+  test('the preview names a refused row and stores nothing', async ({ page, adminClient }) => {
+    await chooseCsv(page, ITEMS_CSV);
+
+    await expect(page.getByText('Row 3 · Twisties')).toBeVisible();
+    await expect(page.getByText('"-3" · In stock cannot be below zero')).toBeVisible();
+    expect((await listItems({ client: adminClient })).data.results).toEqual([]);
+  });
+
+  test('confirmed items appear in the Stock tab', async ({ page }) => {
+    await chooseCsv(page, ITEMS_CSV);
+
+    await page.getByRole('button', { name: 'Import 1 item' }).click();
+    await expect(page.getByText('1 item imported')).toBeVisible();
+    await page.getByRole('button', { name: 'Done' }).click();
+    await page.getByRole('tab', { name: /^Stock/ }).click();
+
+    await expect(page.getByRole('button', { name: /Milo 240ml.*24/ })).toBeVisible();
+  });
+
+  test('confirmed customers are stored with their points', async ({ page, adminClient }) => {
+    await page.getByRole('radio', { name: 'Customers' }).click();
+    await chooseCsv(page, 'Nama;Phone;Points balance\r\n陈美玲;123456789;120\r\n');
+
+    await page.getByRole('button', { name: 'Import 1 customer' }).click();
+
+    await expect(page.getByText('1 customer imported')).toBeVisible();
+    const { data } = await searchCustomers({ client: adminClient, body: { query: '6789' } });
+    expect(data.results).toMatchObject([
+      { name: '陈美玲', phone: '+60123456789', pointsBalance: 120 },
+    ]);
+  });
+
+  test('rows of an unknown category are imported as mapped', async ({ page, adminClient }) => {
+    await chooseCsv(page, 'Name,Category\nMerlot,Wine\nKuaci,\nLighter,Other\n');
+
+    await page.getByLabel('Wine (1 row)').selectOption({ label: 'Liquor' });
+    await page.getByLabel('No category (1 row)').selectOption({ label: 'Snacks' });
+    await page.getByRole('button', { name: 'Import 2 items' }).click();
+
+    await expect(page.getByText('2 items imported')).toBeVisible();
+    expect((await listItems({ client: adminClient })).data.results).toMatchObject([
+      { name: 'Kuaci', category: 'snacks' },
+      { name: 'Merlot', category: 'liquor' },
+    ]);
+  });
+
+  test("the chosen store's column gives the opening stock", async ({ page, adminClient }) => {
+    await chooseCsv(page, 'Name,Category,In stock [Ampang],In stock [Klang]\nMilo,Drinks,5,9\n');
+
+    await page.getByLabel('Use the stock of').selectOption('Klang');
+    await page.getByRole('button', { name: 'Import 1 item' }).click();
+
+    await expect(page.getByText('1 item imported')).toBeVisible();
+    expect((await listItems({ client: adminClient })).data.results).toMatchObject([
+      { quantity: 9 },
+    ]);
+  });
+
+  test('a file without the needed headings is refused with its reason', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Customers' }).click();
+
+    await chooseCsv(page, ITEMS_CSV);
+
+    await expect(page.getByText('The file needs a Phone column.')).toBeVisible();
+  });
+
+  test('going back from the preview keeps the chosen kind', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Customers' }).click();
+    await chooseCsv(page, 'Phone\n0123456789\n');
+    await expect(page.getByRole('button', { name: 'Import 1 customer' })).toBeVisible();
+
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(page.getByRole('radio', { name: 'Customers' })).toBeChecked();
+  });
+
+  test('after a lost response, the preview shows the stored rows as skipped', async ({
+    page,
+    adminClient,
+  }) => {
+    await chooseCsv(page, ITEMS_CSV);
+    const confirmButton = page.getByRole('button', { name: 'Import 1 item' });
+    await expect(confirmButton).toBeVisible();
+    await page.route('**/imports/items', (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+
+    await confirmButton.click();
+
+    await expect(page.getByText('the import may have finished')).toBeVisible();
+    await expect(page.getByRole('radio', { name: '1 Skipped' })).toBeVisible({ timeout: 15_000 });
+    expect((await listItems({ client: adminClient })).data.results).toMatchObject([
+      { quantity: 24 },
+    ]);
+  });
+
+  for (const [kind, confirmLabel] of [
+    ['Items', 'Import 1 item'],
+    ['Customers', 'Import 1 customer'],
+  ]) {
+    test(`the template of ${kind} can be imported`, async ({ page }) => {
+      await page.getByRole('radio', { name: kind }).click();
+
+      await chooseCsv(
+        page,
+        await readSharedText(page.getByRole('button', { name: /^Get a template/ })),
+      );
+
+      await expect(page.getByRole('button', { name: confirmLabel })).toBeVisible();
+    });
+  }
+});
+
+test('exported items import into another outlet without loss', async ({
+  page,
+  arrange,
+  adminClient,
+}) => {
+  const fields = {
+    name: '青岛啤酒, "Tsingtao"',
+    barcode: '0012345678905',
+    packSize: 24,
+    lowThreshold: 7,
+  };
+  await arrange.createItem(await arrange.createOutlet(), fields);
+  const outletB = await arrange.createOutlet('Outlet B');
+  await signIn(page, ADMIN);
+  await openAdminSection(page, 'Export');
+  const csv = await readSharedText(page.getByRole('button', { name: /^All items With/ }));
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await openAdminSection(page, 'Import');
+  await page.getByLabel('Outlet', { exact: true }).selectOption({ label: 'Outlet B' });
+  await chooseCsv(page, csv);
+  await page.getByLabel('Use the stock of').selectOption('Outlet A');
+  await page.getByRole('button', { name: 'Import 1 item' }).click();
+
+  await expect(page.getByText('1 item imported')).toBeVisible();
+  const { data } = await listItems({ client: adminClient, query: { outletId: outletB.id } });
+  expect(data.results).toMatchObject([{ ...fields, category: 'beer', unit: 'can', quantity: 10 }]);
+});
+
+test('exported customers import into an empty installation without loss', async ({
+  page,
+  server,
+  arrange,
+  connectAs,
+}) => {
+  const outlet = await arrange.createOutlet();
+  await arrange.logVisit(await arrange.registerCustomer(outlet, { name: '陈美玲' }), outlet);
+  await signIn(page, ADMIN);
+  await openAdminSection(page, 'Export');
+  const csv = await readSharedText(page.getByRole('button', { name: /^All customers/ }));
+  await server.control.post('/reset', { demoData: false });
+  const client = await connectAs(ADMIN);
+  await createOutlet({ client, body: { name: 'Outlet A' } });
+  await signIn(page, ADMIN);
+
+  await openAdminSection(page, 'Import');
+  await page.getByRole('radio', { name: 'Customers' }).click();
+  await chooseCsv(page, csv);
+  await page.getByRole('button', { name: 'Import 1 customer' }).click();
+
+  await expect(page.getByText('1 customer imported')).toBeVisible();
+  expect((await searchCustomers({ client, body: { query: '6789' } })).data.results).toMatchObject([
+    { name: '陈美玲', phone: '+60123456789', birthday: { day: 14, month: 3 }, pointsBalance: 45 },
+  ]);
+});
