@@ -5,6 +5,7 @@ import {
   expectBalance,
   getButton,
   logVisit,
+  openCustomer,
   openCustomersTab,
   redeemPoints,
   searchCustomers,
@@ -62,6 +63,37 @@ test('a visit whose reply is lost counts once', async ({ page, arrange, adminCli
     path: { customerId: customer.id },
   });
   expect(data).toMatchObject({ pointsBalance: 50, visitCount: 1 });
+});
+
+test('the list pages beyond its first 50 customers', async ({ page, arrange }) => {
+  const outlet = await arrange.createOutlet();
+  const occurredAt = new Date(Date.now() - 3_600_000).toISOString();
+  await arrange.registerCustomer(outlet, { name: 'Least Recent', occurredAt });
+  await Promise.all(Array.from({ length: 55 }, () => arrange.registerCustomer(outlet)));
+  await signIn(page, await arrange.createWorker(outlet));
+  await openCustomersTab(page);
+
+  await page.getByText('Recent', { exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Least Recent')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});
+
+test('a visit under "All outlets" asks for its outlet', async ({ page, arrange }) => {
+  await arrange.registerCustomer(await arrange.createOutlet());
+  await arrange.createOutlet('Outlet B');
+  await signIn(page, ADMIN);
+  await getButton(page, /^Switch outlet/).click();
+  await page.getByRole('radio', { name: 'All outlets' }).click();
+  await openCustomer(page);
+
+  await logVisit(page, '20.00');
+  await page.getByLabel('Outlet', { exact: true }).selectOption('Outlet B');
+  await getButton(page, 'Log RM20.00').click();
+
+  await expect(page.getByText('Today · Outlet B · Mei Ling')).toBeVisible();
 });
 
 test('an admin removes points with a reason', async ({ page, arrange }) => {

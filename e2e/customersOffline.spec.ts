@@ -139,3 +139,32 @@ test('a visit after registering a known phone offline reaches the existing custo
   const { data: customers } = await sdk.searchCustomers({ client: adminClient, body: {} });
   expect(customers.results).toHaveLength(1);
 });
+
+test('an offline redemption that the server refuses is corrected from Failed sync', async ({
+  page,
+  context,
+  arrange,
+  adminClient,
+}) => {
+  const outlet = await arrange.createOutlet();
+  const customer = await arrange.registerCustomer(outlet);
+  await arrange.logVisit(customer, outlet);
+  await startOffline(page, context, await arrange.createWorker(outlet));
+  await openCustomer(page);
+  await redeemPoints(page, 40);
+  await expectBalance(page, 5);
+  const path = { customerId: customer.id };
+  const body = { outletId: outlet.id, type: 'redeem', points: 30 } as const;
+  await sdk.createPointsEntry({ client: adminClient, path, body });
+  await context.setOffline(false);
+  await expectBalance(page, 15);
+
+  await getButton(page, /Failed sync/).click();
+  await getButton(page, /^Edit/).click();
+  await page.getByLabel('Points to redeem').fill('10');
+  await getButton(page, 'Redeem 10 points').click();
+
+  await expect(page.getByText('10 points redeemed')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expectBalance(page, 5);
+});

@@ -26,7 +26,7 @@ test('customer list and registration', async ({ page, capture }) => {
 
   await getButton(page, 'Register customer').click();
   await page.getByLabel('Day', { exact: true }).fill('31');
-  await page.getByLabel('Month', { exact: true }).selectOption('September');
+  await page.getByLabel('Month', { exact: true }).selectOption('Sep');
   await getButton(page, 'Register customer').last().click();
   await expect(page.getByText('This date does not exist')).toBeVisible();
   await capture('customers-register');
@@ -85,7 +85,7 @@ test('customers offline', async ({ page, context, capture }) => {
   await waitForStoredDirectory(page);
   await context.setOffline(true);
   await openCustomer(page);
-  await expect(page.getByText('You are offline')).toBeVisible();
+  await expect(page.getByText('History loads when you are online')).toBeVisible();
   await capture('customers-detail-offline');
 
   await logVisit(page, '32.50');

@@ -31,7 +31,7 @@ export async function signInAndOpenCustomer(page: Page, staff: Credentials): Pro
 export async function submitRegistration(page: Page, phone: string): Promise<void> {
   await page.getByLabel('Phone number', { exact: true }).fill(phone);
   await page.getByLabel('Day', { exact: true }).fill('14');
-  await page.getByLabel('Month', { exact: true }).selectOption('March');
+  await page.getByLabel('Month', { exact: true }).selectOption('Mar');
   await getButton(page, 'Register customer').last().click();
 }
 

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Text that staff typed, such as a reason. It is never cut short. */
+  note?: string | null;
   leading?: ReactNode;
   /** Badges and a `RowValue`, laid out in a line. */
   trailing?: ReactNode;
@@ -16,7 +18,15 @@ interface Props {
   onPress?: () => void;
 }
 
-export function Row({ title, subtitle, leading, trailing, isStruck = false, onPress }: Props) {
+export function Row({
+  title,
+  subtitle,
+  note,
+  leading,
+  trailing,
+  isStruck = false,
+  onPress,
+}: Props) {
   const content = (
     <>
       {leading}
@@ -34,6 +44,7 @@ export function Row({ title, subtitle, leading, trailing, isStruck = false, onPr
             {subtitle}
           </Text>
         ) : null}
+        {note ? <Text variant="caption">{note}</Text> : null}
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </>

@@ -47,6 +47,8 @@ export function SearchBox({
       onChangeText={onChangeText}
       onSubmitEditing={onSubmit}
       inputMode={inputMode}
+      // The next search then replaces the last one without a tap on Clear.
+      selectTextOnFocus
       autoCorrect={false}
       autoCapitalize="none"
       right={() => (value === '' ? action : clearButton)}

@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/shared';
 import { useIsAdmin } from '../../../stores/session';
 import { spacing } from '../../../theme';
+
+const MIN_WIDTH_FOR_ICONS = 360;
 
 /** The buttons wrap, so that the main one keeps its whole label on a narrow phone. */
 export function CounterButtons({ customerId }: { customerId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <View style={styles.buttons}>
       <Button
         variant="tinted"
-        icon="gift"
+        icon={hasIcons ? 'gift' : undefined}
         label={t('customers.redeem.title')}
         onPress={() => navigation.navigate('RedeemPoints', { customerId })}
         style={styles.button}
@@ -23,14 +26,14 @@ export function CounterButtons({ customerId }: { customerId: string }) {
       {isAdmin && (
         <Button
           variant="tinted"
-          icon="tune-variant"
+          icon={hasIcons ? 'tune-variant' : undefined}
           label={t('customers.adjust.title')}
           onPress={() => navigation.navigate('AdjustPoints', { customerId })}
           style={styles.button}
         />
       )}
       <Button
-        icon="cash-register"
+        icon={hasIcons ? 'cash-register' : undefined}
         label={t('customers.visit.title')}
         onPress={() => navigation.navigate('LogVisit', { customerId })}
         style={styles.button}

@@ -25,7 +25,7 @@ export function CustomerFields({ bindField, focusedField, hasPhone = true }: Pro
   const { error: birthdayError, ...dayProps } = bindField('day');
   const monthOptions = [
     { value: '', label: t('customers.fields.chooseMonth') },
-    ...MONTHS.map((month) => ({ value: String(month), label: getMonthName(month, 'long') })),
+    ...MONTHS.map((month) => ({ value: String(month), label: getMonthName(month) })),
   ];
 
   return (
@@ -86,7 +86,7 @@ export function CustomerFields({ bindField, focusedField, hasPhone = true }: Pro
 const styles = StyleSheet.create({
   birthday: { gap: spacing.xs },
   parts: { flexDirection: 'row', gap: spacing.sm },
-  day: { flex: 2 },
-  month: { flex: 5 },
-  year: { flex: 3.6 },
+  day: { flex: 3 },
+  month: { flex: 5.5 },
+  year: { flex: 5 },
 });

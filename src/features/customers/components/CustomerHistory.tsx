@@ -7,6 +7,8 @@ import { Banner, CardList, SegmentedControl, Text } from '../../../components/sh
 import { useToday } from '../../../hooks/useToday';
 import type { PointsEntry, Visit } from '../../../services/api';
 import { queryClient } from '../../../services/offline';
+import { useIsOnline } from '../../../stores/connectivity';
+import { useIsAdmin } from '../../../stores/session';
 import { spacing } from '../../../theme';
 import { formatRelativeDate } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
@@ -25,6 +27,8 @@ type HistoryRecord = Visit | PointsEntry;
 export function CustomerHistory({ view, notice }: { view: CustomerView; notice?: string }) {
   const { t } = useTranslation();
   const today = useToday();
+  const isOnline = useIsOnline();
+  const isAdmin = useIsAdmin();
   const getOutletName = useOutletNames();
   const { getVisitOpener, getEntryOpener } = useCorrections(today);
   const [tab, setTab] = useState<HistoryTab>('ledger');
@@ -41,36 +45,50 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
     ? groupVisits([...pendingVisits, ...(visits.data?.pages.flatMap((page) => page.results) ?? [])])
     : [...pendingEntries, ...(ledger.data?.pages.flatMap((page) => page.results) ?? [])];
 
+  function getOpener(record: HistoryRecord): (() => void) | undefined {
+    if (pendingIds.has(record.id)) return undefined;
+    return 'visitedAt' in record ? getVisitOpener(record) : getEntryOpener(record);
+  }
+
   function renderRecord(record: HistoryRecord): ReactElement {
-    const isPending = pendingIds.has(record.id);
+    const rowProps = { isPending: pendingIds.has(record.id), onPress: getOpener(record) };
     return 'visitedAt' in record ? (
-      <VisitRow
-        visit={record}
-        isPending={isPending}
-        onPress={isPending ? undefined : getVisitOpener(record)}
-      />
+      <VisitRow {...rowProps} visit={record} />
     ) : (
       <EntryRow
+        {...rowProps}
         entry={record}
         dateText={formatRelativeDate(record.localDate, today)}
         outletName={getOutletName(record.outletId)}
-        isPending={isPending}
-        onPress={isPending ? undefined : getEntryOpener(record)}
       />
     );
   }
 
   const getVisitGroupTitle = ({ localDate, outletId }: HistoryRecord) =>
     joinDetails(formatRelativeDate(localDate, today), getOutletName(outletId));
-  const emptyState = (
-    <EmptyState
-      icon={isVisitsTab ? 'receipt-text-outline' : 'star-outline'}
-      title={t(
-        isVisitsTab ? 'customers.history.noVisitsTitle' : 'customers.history.noEntriesTitle',
-      )}
-      hint={t('customers.history.emptyHint')}
-    />
-  );
+
+  function renderEmpty(): ReactElement {
+    if (isKnown) {
+      return (
+        <EmptyState
+          icon={isVisitsTab ? 'receipt-text-outline' : 'star-outline'}
+          title={t(
+            isVisitsTab ? 'customers.history.noVisitsTitle' : 'customers.history.noEntriesTitle',
+          )}
+          hint={t('customers.history.emptyHint')}
+        />
+      );
+    }
+    if (isOnline) return <QueryFallback query={query} skeleton={<SkeletonRows rowCount={4} />} />;
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="neutral"
+        title={t('customers.history.offlineTitle')}
+        hint={t('customers.history.offlineHint')}
+      />
+    );
+  }
 
   return (
     <CardList
@@ -91,15 +109,14 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
             value={tab}
             onChange={setTab}
           />
+          {isOnline && records.some(getOpener) && (
+            <Text variant="caption" color="secondaryText" style={styles.hint}>
+              {t(isAdmin ? 'customers.history.adminHint' : 'customers.history.workerHint')}
+            </Text>
+          )}
         </View>
       }
-      empty={
-        isKnown ? (
-          emptyState
-        ) : (
-          <QueryFallback query={query} skeleton={<SkeletonRows rowCount={4} />} />
-        )
-      }
+      empty={renderEmpty()}
       footer={
         !isKnown && records.length > 0 ? (
           <Text variant="small" color="secondaryText" style={styles.note}>
@@ -116,5 +133,6 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingVertical: spacing.md },
   aboveSection: { paddingBottom: 0 },
+  hint: { marginVertical: -spacing.xs, textAlign: 'center' },
   note: { padding: spacing.lg, textAlign: 'center' },
 });

@@ -28,8 +28,8 @@ export function VisitRow({ visit, isPending, onPress }: RowProps & { visit: Visi
         formatTime(visit.visitedAt),
         visit.staffName,
         visit.crossOutlet && t('customers.detail.crossOutlet'),
-        visit.voidReason,
       )}
+      note={visit.voidReason}
       isStruck={isVoided}
       leading={
         <IconTile
@@ -76,7 +76,8 @@ export function EntryRow({ entry, dateText, outletName, isPending, onPress }: En
   return (
     <Row
       title={title}
-      subtitle={note ? `${details}\n${note}` : details}
+      subtitle={details}
+      note={note}
       isStruck={isReversed}
       leading={<IconTile content={{ icon }} tone={color} shape="circle" size={TILE_SIZE} />}
       trailing={

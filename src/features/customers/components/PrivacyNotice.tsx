@@ -4,8 +4,8 @@ import { Icon, Text } from '../../../components/shared';
 import { spacing } from '../../../theme';
 
 // The notice is for the customer, so it is in both languages whatever language the staff use.
-const MALAY_NOTICE = 'Data anda digunakan untuk mata dan tawaran kami.';
-const ENGLISH_NOTICE = 'Your details are used for our points and offers.';
+const MALAY_NOTICE = 'Data anda untuk mata dan tawaran kami.';
+const ENGLISH_NOTICE = 'We use your data for points and offers.';
 
 export function PrivacyNotice() {
   return (

@@ -1,14 +1,14 @@
 /**
  * The stored form of the directory. A row is one string of space-separated fields with the name
- * last, and its numbers are in base 36: about 80 bytes, where the API's row takes 140.
+ * last, and its numbers are in base 36: under 90 bytes, where the API's row takes 140.
  */
 import type { Birthday } from '../../../services/api';
 import type { DirectoryCustomer } from './directory';
 
-export const SHARD_COUNT = 32;
+export const SHARD_COUNT = 16;
 
-/** 32 shards of this size leave 16 kB of the directory's 2.0 MB for keys, outlet ids and cursor. */
-const MAX_SHARD_BYTES = 62_000;
+/** 16 shards of this size leave 16 kB of the directory's 2.0 MB for the keys and the cursor. */
+const MAX_SHARD_BYTES = 124_000;
 const RADIX = 36;
 const UUID_WORD_LENGTH = 7;
 const MALAYSIA_PREFIX = '+60';

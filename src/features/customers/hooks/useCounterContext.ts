@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInitialWrite } from '../../../hooks/useQueuedWrites';
@@ -19,7 +20,6 @@ type CounterRequest =
   | Pick<WriteRequest<'createPointsEntry'>, 'kind' | 'body'>;
 
 interface CounterContext {
-  name: string;
   subtitle: string;
   /** Undefined when the phone does not know the customer. */
   balance: number | undefined;
@@ -39,12 +39,15 @@ export function useCounterContext({ customerId, failedWriteId }: CounterParams):
   const getOutletName = useOutletNames();
   const outletId = failedWrite?.outletId ?? outlet?.id ?? '';
   const name = customer ? getCustomerDisplayName(customer) : (failedWrite?.recordLabel ?? '');
-  const balance = customer?.pointsBalance;
+  // A queued write counts in the customer's balance at once, and the preview must not add it again.
+  const [balanceAtSubmit, setBalanceAtSubmit] = useState<number>();
+  const balance = balanceAtSubmit ?? customer?.pointsBalance;
 
   async function queueWrite(request: CounterRequest, debitPoints: number) {
     if (!getIsOnline() && balance !== undefined && debitPoints > balance) {
       throw new ApiError('insufficient_points', { details: { available: balance } });
     }
+    setBalanceAtSubmit(balance);
     return submitWrite(
       { ...request, recordId: customerId, recordLabel: name, outletId: request.body.outletId },
       failedWriteId,
@@ -52,13 +55,16 @@ export function useCounterContext({ customerId, failedWriteId }: CounterParams):
   }
 
   return {
-    name,
     subtitle: outletId
       ? t('customers.form.subtitle', { name, outlet: getOutletName(outletId) })
       : name,
     balance,
     outletId,
     failedWrite,
-    submit: (request, debitPoints = 0) => queueWrite(request, debitPoints).catch(throwAsFieldError),
+    submit: (request, debitPoints = 0) =>
+      queueWrite(request, debitPoints).catch((error: unknown) => {
+        setBalanceAtSubmit(undefined);
+        return throwAsFieldError(error);
+      }),
   };
 }

@@ -18,7 +18,7 @@ export function LogVisitSheet({ route }: StaticScreenProps<CounterParams>) {
   const { t } = useTranslation();
   const counter = useCounterContext(route.params);
   const pointsPerRinggit = usePointsRate();
-  const { failedWrite, name } = counter;
+  const { failedWrite } = counter;
 
   const form = useForm({
     initialValues: {
@@ -30,7 +30,7 @@ export function LogVisitSheet({ route }: StaticScreenProps<CounterParams>) {
       const body = { outletId, spendSen: readSpendSen(amount) };
       if (!(await confirmSpend(body.spendSen))) return null;
       const { isPending } = await counter.submit({ kind: 'logVisit', body });
-      const message = t('customers.visit.logged', { amount: formatMoney(body.spendSen), name });
+      const message = t('customers.visit.logged', { amount: formatMoney(body.spendSen) });
       return { message, isPending };
     },
   });
