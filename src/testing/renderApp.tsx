@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
 import type { StaffProfile } from '../services/api';
@@ -8,6 +8,9 @@ import { createFakeDevice } from './fakeDevice';
 import { flushUpdates } from './interactions';
 import { API_URL } from './mockApi';
 import { storeSession } from './mockBackend';
+
+// A file's first render transpiles lazily loaded modules, which can outlast the default of 1 s.
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Starts the whole app on an empty phone, signed in as `profile` unless it is null. */
 export async function renderApp(

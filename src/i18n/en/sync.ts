@@ -10,7 +10,7 @@ export const sync = {
   waiting: {
     title: 'Waiting to send',
     offlineHint: 'Saved on this phone. They send in order when you are back online.',
-    onlineHint: 'Saved on this phone. They are being sent in order.',
+    onlineHint: 'Saved on this phone. Sending in order.',
     stuck: 'The server keeps having a problem with this change, and later changes wait for it.',
     moveToFailed: 'Move to Failed sync',
   },
@@ -26,7 +26,7 @@ export const sync = {
     title: 'Discard this change?',
     message: '“{{title}}” will not be sent. This cannot be undone.',
     withDependents_one:
-      '“{{title}}” will not be sent, and neither will the {{count, number}} later change that waits for it. This cannot be undone.',
+      '“{{title}}” will not be sent, and neither will the later change that waits for it. This cannot be undone.',
     withDependents_other:
       '“{{title}}” will not be sent, and neither will the {{count, number}} later changes that wait for it. This cannot be undone.',
     mayBeSaved: 'It may have reached the server. Check the history before you enter it again.',
@@ -35,7 +35,7 @@ export const sync = {
   },
   existingItem: {
     action: 'Use the existing item',
-    dependents_one: 'Your {{count, number}} later change will be applied to the existing item.',
+    dependents_one: 'Your later change will be applied to the existing item.',
     dependents_other: 'Your {{count, number}} later changes will be applied to the existing item.',
     noChanges: 'The existing item stays as it is.',
     question: 'What about the opening quantity of {{quantity, number}}?',

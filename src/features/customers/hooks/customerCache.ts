@@ -32,7 +32,8 @@ export const customerResponseHandlers: ResponseHandlers<
     const { customerId } = visit;
     storeBalance(customerId, pointsBalance, visit.visitedAt);
     updateCachedQueries<CustomerDetail>(getCustomerKey(customerId, 'detail'), (detail) =>
-      detail.lastVisitAt === visit.visitedAt
+      // A replayed response may be counted already. The next fetch counts a backdated visit.
+      detail.lastVisitAt && Date.parse(detail.lastVisitAt) >= Date.parse(visit.visitedAt)
         ? detail
         : { ...detail, ...addVisitToStatistics(detail, visit), deletionMode: 'anonymize' },
     );

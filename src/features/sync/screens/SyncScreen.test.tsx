@@ -81,7 +81,7 @@ test('Discard says which later changes go with a new item, and Keep keeps them',
 
   await press('Discard');
 
-  expect(screen.getByText(/neither will the 1 later change that waits for it/)).toBeOnTheScreen();
+  expect(screen.getByText(/neither will the later change that waits for it/)).toBeOnTheScreen();
   await press('Keep');
   expect(getWrites()).toHaveLength(2);
 });

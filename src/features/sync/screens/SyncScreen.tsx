@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState, PendingBadge } from '../../../components/feedback';
-import { CardList, DetailScreen, SectionHeader, Text } from '../../../components/shared';
+import { CardList, DetailScreen, Icon, SectionHeader, Text } from '../../../components/shared';
 import {
   useFailedWrites,
   useOtherAccountsWrites,
@@ -24,6 +24,9 @@ import { WriteRow } from '../components/WriteRow';
 import { formatDateTime } from '../utils/describeWrite';
 import { groupFailedWrites } from '../utils/writeGroups';
 
+// On a narrower screen the badge would leave no room for the title.
+const MIN_WIDTH_FOR_BADGE = 360;
+
 const getWriteId = (write: { id: string }): string => write.id;
 const isStuck = (write: QueuedWrite): boolean => write.serverErrorCount >= MAX_SERVER_ERROR_COUNT;
 
@@ -39,6 +42,14 @@ export function SyncScreen() {
   const hasFailures = failedGroups.length + uploads.failed.length + unreadableCount > 0;
   const hasWaiting = waitingWrites.length + uploads.waiting.length > 0;
   const isEmpty = !hasFailures && !hasWaiting && otherWrites.length === 0;
+
+  const { width } = useWindowDimensions();
+  const pendingMark =
+    width < MIN_WIDTH_FOR_BADGE ? (
+      <Icon name="clock-outline" size={18} color="primary" />
+    ) : (
+      <PendingBadge />
+    );
 
   const header = (
     <View style={styles.header}>
@@ -88,7 +99,7 @@ export function SyncScreen() {
       <CardList
         items={[...waitingWrites.filter((write) => !isStuck(write)), ...uploads.waiting]}
         getKey={getWriteId}
-        renderItem={(write) => <WriteRow write={write} trailing={<PendingBadge />} />}
+        renderItem={(write) => <WriteRow write={write} trailing={pendingMark} />}
         header={header}
         footer={hasWaiting ? footer : null}
       />
