@@ -12,9 +12,9 @@ import {
   printPages,
   readCsvLines,
   readPdfText,
-  selectAllOutlets,
   sharePdf,
 } from './support/reports';
+import { getButton, getItemRow, showAllOutlets, submitMovement } from './support/stock';
 
 async function openPreviousMonth(page: Page) {
   await page.getByRole('button', { name: 'Previous month' }).click();
@@ -160,7 +160,7 @@ test('a customer who visits two outlets is one visitor, and the second visit is 
   await signIn(page, ADMIN);
 
   await openTab(page, 'Activity');
-  await selectAllOutlets(page);
+  await showAllOutlets(page);
 
   await expect(page.getByLabel('Visitors: 1. 2 visits · RM91.80')).toBeVisible();
   await page.getByRole('button', { name: /Visits on this day/ }).click();
@@ -174,6 +174,30 @@ test("an item's figures are drawn under its name", async ({ page, arrange }) => 
   await openTab(page, 'Reports');
 
   await expect(page.getByLabel('Tiger Beer 320ml, Opening').getByText('48').last()).toBeVisible();
+});
+
+test('a queued write is named as not counted, and is counted once it syncs', async ({
+  page,
+  context,
+  arrange,
+}) => {
+  await arrange.createItem(await arrange.createOutlet());
+  await signIn(page, ADMIN);
+  await openTab(page, 'Reports');
+  await expect(page.getByLabel('Closing stock: 10')).toBeVisible();
+  await page.getByRole('tab', { name: 'Stock' }).click();
+  await getItemRow(page).click();
+  await context.setOffline(true);
+  await submitMovement(page, 'Stock In', 5);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Reports');
+  await expect(page.getByText('1 change on this phone is not counted')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(page.getByLabel('Closing stock: 15')).toBeVisible();
+  await expect(page.getByText('is not counted')).toBeHidden();
 });
 
 test('a tap on the chart shows the value of that bar', async ({ page, arrange }) => {

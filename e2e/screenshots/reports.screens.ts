@@ -2,14 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { splitDate, toLocalDate } from '../../src/utils/calendar';
 import { ADMIN, DEMO_WORKERS, expect, signIn } from '../support';
-import {
-  openTab,
-  openVisitReport,
-  printPages,
-  selectAllOutlets,
-  sharePdf,
-} from '../support/reports';
+import { openTab, openVisitReport, printPages, sharePdf } from '../support/reports';
 import { test } from '../support/screenshotFixtures';
+import { getItemRow, showAllOutlets, submitMovement } from '../support/stock';
 
 const FIGURE_URLS = /\/(activity|birthdays|reports)\?/;
 const TABS = ['Activity', 'Reports'] as const;
@@ -41,6 +36,15 @@ test('activity', async ({ page, context, capture }) => {
   await expect(page.getByRole('button', { name: 'Offline' })).toBeVisible();
   await capture('activity-offline');
 
+  await page.getByRole('tab', { name: 'Stock' }).click();
+  await getItemRow(page, '100Plus 325ml').click();
+  await submitMovement(page, 'Stock In', 5);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openTab(page, 'Activity');
+  await expect(page.getByText('Added 5')).not.toBeInViewport();
+  await capture('activity-pending');
+
   await page.getByRole('button', { name: 'Previous day' }).click();
   await expect(page.getByText('You are offline')).toBeVisible();
   await capture('activity-offline-no-cache');
@@ -70,7 +74,7 @@ test('stock report', async ({ page, capture }) => {
 test('all outlets', async ({ page, capture }) => {
   await signIn(page, ADMIN);
   await openTab(page, 'Activity');
-  await selectAllOutlets(page);
+  await showAllOutlets(page);
   await expect(page.getByText('By outlet')).toBeVisible();
   await capture('activity-all-outlets');
 
@@ -90,6 +94,8 @@ test('all outlets', async ({ page, capture }) => {
     await scrollToText(page, 'Customer visits');
     await capture(`reports-visits-${period.toLowerCase()}`);
   }
+  await scrollToText(page, 'Spend (RM)');
+  await capture('reports-visits-year-table');
 });
 
 test.describe('with an empty database', () => {
@@ -115,7 +121,9 @@ test.describe('with an empty database', () => {
   });
 
   test('error', async ({ page, arrange, capture }) => {
-    await page.route(FIGURE_URLS, (route) => route.fulfill({ status: 500 }));
+    await page.route(FIGURE_URLS, (route) =>
+      route.fulfill({ status: 500, json: { code: 'server_error', message: '', details: {} } }),
+    );
     await signIn(page, await arrange.createWorker(await arrange.createOutlet()));
     for (const tab of TABS) {
       await openTab(page, tab);

@@ -46,12 +46,17 @@ export function StatisticGrid({ statistics }: { statistics: Statistic[] }) {
             {label}
           </Text>
           <Text variant="caption" color={tone}>
-            {caption}
+            {joinNumbersToUnits(caption)}
           </Text>
         </View>
       ))}
     </View>
   );
+}
+
+/** A no-break space keeps `387 points` on one line when a caption wraps. */
+function joinNumbersToUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowGroup, Text } from '../../../components/shared';
 import { spacing, type ColorName } from '../../../theme';
-import { formatFigure, type FigureName } from '../utils/figures';
+import { formatFigure, weighColumns, type FigureName, type WeightedColumn } from '../utils/figures';
 
 /** Up to this many figures fit beside a row's name at 320 dp. With more, the name is above them. */
 const MAX_INLINE_COLUMN_COUNT = 3;
@@ -14,7 +14,7 @@ const FIGURE_COLORS: Partial<Record<FigureName, ColorName>> = {
 };
 
 interface HeadingProps {
-  columns: readonly FigureName[];
+  columns: WeightedColumn<FigureName>[];
   /** Shown only when the names are beside the figures. */
   nameHeading?: string;
 }
@@ -28,12 +28,12 @@ export function FigureHeadings({ columns, nameHeading }: HeadingProps) {
           {nameHeading}
         </Text>
       )}
-      {columns.map((column) => (
+      {columns.map(({ name: column, weight }) => (
         <Text
           key={column}
           variant="captionStrong"
           color="secondaryText"
-          style={[styles.cell, column === 'spendSen' && styles.moneyCell]}
+          style={[styles.cell, { flex: weight }]}
         >
           {t(`reports.shortColumns.${column}`)}
         </Text>
@@ -49,7 +49,7 @@ interface FigureRecord<Column extends FigureName> {
 }
 
 interface RowProps<Column extends FigureName> extends FigureRecord<Column> {
-  columns: readonly Column[];
+  columns: WeightedColumn<Column>[];
   isTotal?: boolean;
 }
 
@@ -62,9 +62,9 @@ export function FigureRow<Column extends FigureName>({
 }: RowProps<Column>) {
   const { t } = useTranslation();
   const isInline = columns.length <= MAX_INLINE_COLUMN_COUNT;
-  const cells = columns.map((column) => {
+  const cells = columns.map(({ name: column, weight }) => {
     const heading = t(`reports.columns.${column as FigureName}`);
-    return { column, heading, text: formatFigure(column, figures[column]) };
+    return { column, weight, heading, text: formatFigure(column, figures[column]) };
   });
   const label = [name, ...cells.map(({ heading, text }) => `${heading} ${text}`)].join(', ');
 
@@ -80,14 +80,14 @@ export function FigureRow<Column extends FigureName>({
       {!isInline && nameText}
       <View style={styles.line}>
         {isInline && nameText}
-        {cells.map(({ column, text }) => (
+        {cells.map(({ column, weight, text }) => (
           <Text
             key={column}
             variant={isTotal || column === 'closingQuantity' ? 'label' : 'small'}
             color={figures[column] === 0 ? 'secondaryText' : (FIGURE_COLORS[column] ?? 'text')}
             numberOfLines={1}
             adjustsFontSizeToFit
-            style={[styles.cell, column === 'spendSen' && styles.moneyCell]}
+            style={[styles.cell, { flex: weight }]}
           >
             {text}
           </Text>
@@ -97,7 +97,8 @@ export function FigureRow<Column extends FigureName>({
   );
 }
 
-interface TableProps<Column extends FigureName> extends HeadingProps {
+interface TableProps<Column extends FigureName> {
+  nameHeading?: string;
   columns: readonly Column[];
   rows: (FigureRecord<Column> & { key: string })[];
   totals?: Record<NoInfer<Column>, number>;
@@ -105,12 +106,14 @@ interface TableProps<Column extends FigureName> extends HeadingProps {
 
 /** A card of a bounded number of rows. A single row is its own total. */
 export function FigureTable<Column extends FigureName>({
-  columns,
+  columns: names,
   nameHeading,
   rows,
   totals,
 }: TableProps<Column>) {
   const { t } = useTranslation();
+  const records = [...rows.map((row) => row.figures), ...(totals ? [totals] : [])];
+  const columns = weighColumns(names, records);
   return (
     <RowGroup>
       <FigureHeadings columns={columns} nameHeading={nameHeading} />
@@ -127,7 +130,6 @@ export function FigureTable<Column extends FigureName>({
 const styles = StyleSheet.create({
   row: { rowGap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  inlineName: { flex: 1.3 },
-  cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
-  moneyCell: { flex: 1.6 },
+  inlineName: { flex: 9 },
+  cell: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

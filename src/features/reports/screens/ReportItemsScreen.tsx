@@ -12,7 +12,7 @@ import { formatUnit, searchItems } from '../../stock';
 import { FigureHeadings, FigureRow } from '../components/FigureTable';
 import { useReportRefresh, type ReportQuery } from '../hooks/reportQueries';
 import { useScopedReport } from '../hooks/useScopedReport';
-import { STOCK_FIGURES } from '../utils/figures';
+import { STOCK_FIGURES, weighColumns } from '../utils/figures';
 
 /** Every row of a stock report, under column headings that stay in view. */
 export function ReportItemsScreen({ route: { params: query } }: StaticScreenProps<ReportQuery>) {
@@ -20,11 +20,9 @@ export function ReportItemsScreen({ route: { params: query } }: StaticScreenProp
   const { result, source } = useScopedReport(query);
   const refreshReports = useReportRefresh();
   const [searchText, setSearchText] = useState('');
-  const report = result.data;
-  const rows = useMemo(
-    () => (report?.type === 'stock' ? searchItems(report.rows, searchText) : []),
-    [report, searchText],
-  );
+  const allRows = result.data?.type === 'stock' ? result.data.rows : undefined;
+  const columns = useMemo(() => weighColumns(STOCK_FIGURES, allRows ?? []), [allRows]);
+  const rows = useMemo(() => searchItems(allRows ?? [], searchText), [allRows, searchText]);
 
   return (
     <DetailScreen
@@ -39,14 +37,14 @@ export function ReportItemsScreen({ route: { params: query } }: StaticScreenProp
       }
     >
       <View style={styles.headings}>
-        <FigureHeadings columns={STOCK_FIGURES} />
+        <FigureHeadings columns={columns} />
       </View>
       <CardList
         items={rows}
         getKey={(row) => row.productId}
         renderItem={(row) => (
           <FigureRow
-            columns={STOCK_FIGURES}
+            columns={columns}
             name={row.name}
             detail={formatUnit(row.unit, row.closingQuantity)}
             figures={row}
@@ -54,7 +52,7 @@ export function ReportItemsScreen({ route: { params: query } }: StaticScreenProp
         )}
         onRefresh={refreshReports}
         empty={
-          report ? (
+          allRows ? (
             <EmptyState
               icon="magnify"
               title={t('reports.stock.noMatch')}

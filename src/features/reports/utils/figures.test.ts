@@ -1,4 +1,4 @@
-import { formatShare } from './figures';
+import { formatShare, weighColumns } from './figures';
 
 test.each([
   [0, '0%'],
@@ -8,4 +8,13 @@ test.each([
   [1000, '100%'],
 ])('%i of 1,000 reads "%s"', (part, expected) => {
   expect(formatShare(part, 1000)).toBe(expected);
+});
+
+test('a column is weighted by the longer of its heading and its largest figure', () => {
+  const records = [{ openingQuantity: 0, inQuantity: 1_000_000 }];
+
+  expect(weighColumns(['openingQuantity', 'inQuantity'], records)).toEqual([
+    { name: 'openingQuantity', weight: 8 },
+    { name: 'inQuantity', weight: 10 },
+  ]);
 });

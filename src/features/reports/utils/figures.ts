@@ -3,6 +3,8 @@ import type { StockReportRow } from '../../../services/api';
 import { formatAmount } from '../../../utils/money';
 import { formatInteger, formatSignedInteger } from '../../../utils/numbers';
 
+const MIN_COLUMN_LENGTH = 4;
+
 export const STOCK_FIGURES = [
   'openingQuantity',
   'inQuantity',
@@ -28,6 +30,27 @@ export type FigureName = (typeof STOCK_FIGURES)[number] | (typeof VISIT_FIGURES)
 export function formatFigure(name: FigureName | 'soldQuantity', value: number): string {
   if (name === 'spendSen') return formatAmount(value);
   return name === 'correctionQuantity' ? formatSignedInteger(value) : formatInteger(value);
+}
+
+export interface WeightedColumn<Name extends FigureName> {
+  name: Name;
+  /** The column's share of a row's width, in characters. */
+  weight: number;
+}
+
+/** Weights each column by its longest text, so that large figures fit on a narrow phone. */
+export function weighColumns<Name extends FigureName>(
+  names: readonly Name[],
+  records: Record<NoInfer<Name>, number>[],
+): WeightedColumn<Name>[] {
+  return names.map((name) => {
+    const heading = i18n.t(`reports.shortColumns.${name as FigureName}`);
+    const maxLength = records.reduce(
+      (length, record) => Math.max(length, formatFigure(name, record[name]).length),
+      Math.max(heading.length, MIN_COLUMN_LENGTH),
+    );
+    return { name, weight: maxLength + 1 };
+  });
 }
 
 export function calculatePercent(part: number, whole: number): number {
