@@ -1,4 +1,5 @@
 import pgtrigger
+from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models import Q
@@ -24,6 +25,13 @@ def build_transaction_id_trigger() -> pgtrigger.Trigger:
         operation=pgtrigger.Insert | pgtrigger.Update,
         func="NEW.transaction_id = pg_current_xact_id()::text::bigint; RETURN NEW;",
     )
+
+
+class ShortSubstrings(models.Func):
+    """A text's substrings of one and two characters, which a trigram index cannot find."""
+
+    function = "list_short_substrings"
+    output_field = ArrayField(models.TextField())
 
 
 class PointsEntryType(models.TextChoices):
@@ -87,6 +95,11 @@ class Customer(OccurredRecord):
                 gin_pending_list_limit=GIN_PENDING_LIST_KILOBYTES,
                 name="customer_name_trigram",
             ),
+            GinIndex(
+                ShortSubstrings(Upper("name")),
+                gin_pending_list_limit=GIN_PENDING_LIST_KILOBYTES,
+                name="customer_name_short_substrings",
+            ),
         ]
 
     def __str__(self) -> str:
@@ -138,7 +151,11 @@ class Visit(OccurredRecord):
             )
         ]
         indexes = [
-            models.Index(fields=["customer", "occurred_at"], name="visit_customer_time"),
+            models.Index(
+                fields=["customer", "occurred_at"],
+                include=["local_date", "spend_sen", "is_cross_outlet", "voided_at"],
+                name="visit_customer_time",
+            ),
             models.Index(
                 fields=["outlet", "local_date"],
                 include=["customer", "spend_sen", "points_earned", "is_cross_outlet", "voided_at"],

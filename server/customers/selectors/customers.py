@@ -32,10 +32,13 @@ def lock_customer(customer_id: UUID) -> Customer:
 def get_customer_detail(customer_id: UUID) -> Customer:
     """Return the customer, annotated with visit statistics and `deletion_mode`."""
     not_voided = Q(visits__voided_at__isnull=True)
-    cross_outlet_count = Count("visits", filter=not_voided & Q(visits__is_cross_outlet=True))
+    # Unlike the id, `customer` is in the index, so the visit rows themselves are not read.
+    cross_outlet_count = Count(
+        "visits__customer", filter=not_voided & Q(visits__is_cross_outlet=True)
+    )
     customers = list_customers().annotate(
         cross_outlet=GreaterThan(cross_outlet_count, 0),
-        visit_count=Count("visits", filter=not_voided),
+        visit_count=Count("visits__customer", filter=not_voided),
         total_spend_sen=Sum("visits__spend_sen", filter=not_voided, default=0),
         last_visit_at=Max("visits__occurred_at", filter=not_voided),
         deletion_mode=Case(

@@ -1,11 +1,13 @@
 import phonenumbers
-from django.db.models import Q, QuerySet
+from django.db.models import Q, QuerySet, Value
+from django.db.models.functions import Upper
 
-from customers.models import Customer
+from customers.models import Customer, ShortSubstrings
 from customers.phones import normalize_phone
 from customers.selectors.customers import list_customers
 
 MOST_RECENTLY_ACTIVE_FIRST = ("-last_active_at", "-id")
+TRIGRAM_LENGTH = 3
 
 
 def search_customers(query: str) -> QuerySet[Customer]:
@@ -15,6 +17,9 @@ def search_customers(query: str) -> QuerySet[Customer]:
         return list_customers().filter(_build_phone_filter(query, digits))
     # A lone "+" is the start of a phone number, and matches every customer.
     words = query.removeprefix("+").split()
+    if words and all(len(word) < TRIGRAM_LENGTH for word in words):
+        has_words = Q(substrings__contains=[Upper(Value(word)) for word in words])
+        return list_customers().alias(substrings=ShortSubstrings(Upper("name"))).filter(has_words)
     return list_customers().filter(*(Q(name__icontains=word) for word in words))
 
 

@@ -30,7 +30,7 @@ def test_digits_in_any_spelling_find_the_phone(worker_api, customer, query):
     assert search_names(worker_api, query) == ["Siti Aminah"]
 
 
-@pytest.mark.parametrize("query", ["siti", "MINA", "aminah  si"])
+@pytest.mark.parametrize("query", ["siti", "MINA", "aminah  si", "S", "iN", "ah si"])
 def test_words_in_any_case_and_order_find_the_name(worker_api, customer, query):
     CustomerFactory(name="Other")
 
@@ -41,6 +41,11 @@ def test_one_chinese_character_finds_the_name(worker_api, customer):
     CustomerFactory(name="陈美玲")
 
     assert search_names(worker_api, "美") == ["陈美玲"]
+
+
+@pytest.mark.parametrize("query", ["ia", "si z", "{", '"', "a,"])
+def test_short_words_must_each_be_in_the_name(worker_api, customer, query):
+    assert search_names(worker_api, query) == []
 
 
 @pytest.mark.parametrize("query", ["%", "_", "\\"])
