@@ -10,6 +10,12 @@ from django.db.models import Aggregate, QuerySet
 Measures = Mapping[str, Aggregate]
 Figures = dict[str, int]
 
+# A year's groups by customer spill to disk with the default work_mem of 4 MB.
+SNAPSHOT_SETTINGS_SQL = """
+    SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY;
+    SET LOCAL work_mem = '32MB'
+"""
+
 
 def aggregate_by(records: QuerySet[Any], key: str, measures: Measures) -> dict[Any, Figures]:
     """Return the figures for each value of the field or annotation `key`, in one query."""
@@ -35,5 +41,5 @@ def use_snapshot() -> Iterator[None]:
     with transaction.atomic(savepoint=False):
         if is_outermost:
             with connection.cursor() as cursor:
-                cursor.execute("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY")
+                cursor.execute(SNAPSHOT_SETTINGS_SQL)
         yield

@@ -1,13 +1,14 @@
 """Customer engagement and staff figures. They cost more than the visit report's table."""
 
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import Count, Max, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models.lookups import LessThan, LessThanOrEqual
 
-from core.business_time import BUSINESS_TIME_ZONE, get_local_today
+from core.business_time import get_local_today
 from customers.models import Customer, Visit
 from reports.periods import DateRange, Period
 from reports.selectors.aggregation import use_snapshot
@@ -35,53 +36,68 @@ def get_insights(*, outlet_id: UUID | None, period: Period, is_admin: bool) -> I
     scope = get_scope(outlet_id)
     visits = list_valid_visits(scope, period)
     return Insights(
-        visitor_count=visits.values("customer").distinct().count(),
-        returning_visitor_count=_count_returning_visitors(visits, period),
-        top_customers=_list_top_spenders(visits, min_visit_count=1),
+        **_count_visitors(visits, period),
+        top_customers=_list_top_spenders(_group_by_customer(visits)),
         lapsed_regulars=_list_lapsed_regulars(scope),
         points_outstanding=_sum_points_outstanding() if is_admin else None,
         staff=list_staff_rows(scope, period) if is_admin else None,
     )
 
 
-def _count_returning_visitors(visits: QuerySet[Visit], period: Period) -> int:
-    """Count the visitors with a visit in `period` that was not their first at the chain."""
-    start_time = datetime.combine(period.start_date, time.min, BUSINESS_TIME_ZONE)
-    earlier_visits = _list_customer_visits("customer").filter(occurred_at__lt=start_time)
-    visitors = visits.values("customer").annotate(visit_count=Count("*"))
-    return visitors.filter(Q(visit_count__gt=1) | Exists(earlier_visits)).count()
+def _count_visitors(visits: QuerySet[Visit], period: Period) -> dict[str, Any]:
+    """A returning visitor has a visit in `period` that was not their first at the chain."""
+    first_visit_date = _select_visit_date("customer_id", ordering="occurred_at")
+    is_returning = Q(visit_count__gt=1) | Q(LessThan(first_visit_date, period.start_date))
+    visitors = visits.values("customer_id").annotate(
+        visit_count=Count("*"), is_returning=is_returning
+    )
+    return visitors.aggregate(
+        visitor_count=Count("customer_id"),
+        returning_visitor_count=Count("customer_id", filter=Q(is_returning=True)),
+    )
 
 
 def _list_lapsed_regulars(scope: Scope) -> list[dict[str, Any]]:
     """Return the scope's regulars whom no outlet has seen lately, whatever the report's period."""
     today = get_local_today()
-    dates = DateRange(today - REGULAR_LOOKBACK_INTERVAL, today - LAPSE_INTERVAL)
-    recent_dates = DateRange(dates.end_date + timedelta(days=1), today)
-    recent_visits = list_valid_visits(get_scope(None), recent_dates)
-    is_seen_recently = Exists(recent_visits.filter(customer=OuterRef("customer")))
-    visits = list_valid_visits(scope, dates).filter(~is_seen_recently)
-    return _list_top_spenders(visits, min_visit_count=MIN_REGULAR_VISIT_COUNT)
+    lapse_date = today - LAPSE_INTERVAL
+    visits = list_valid_visits(scope, DateRange(today - REGULAR_LOOKBACK_INTERVAL, today))
+    is_lapsed = Q(visit_count__gte=MIN_REGULAR_VISIT_COUNT, last_scope_date__lte=lapse_date)
+    if not scope.is_all_outlets:
+        last_visit_date = _select_visit_date("customer_id", ordering="-occurred_at")
+        is_lapsed &= Q(LessThanOrEqual(last_visit_date, lapse_date))
+    # As one alias, the subquery runs for each remaining customer instead of each visit.
+    groups = _group_by_customer(visits).alias(
+        last_scope_date=Max("local_date"), is_lapsed=is_lapsed
+    )
+    return _list_top_spenders(groups.filter(is_lapsed=True))
 
 
-def _list_top_spenders(visits: QuerySet[Visit], *, min_visit_count: int) -> list[dict[str, Any]]:
+def _group_by_customer(visits: QuerySet[Visit]) -> QuerySet[Any]:
     anonymized_customers = Customer.objects.filter(anonymized_at__isnull=False)
-    spenders = list(
+    return (
         visits.exclude(customer__in=anonymized_customers)
         .values("customer_id")
         .annotate(visit_count=Count("*"), spend_sen=Sum("spend_sen"))
-        .filter(visit_count__gte=min_visit_count)
-        .order_by("-spend_sen", "customer_id")[:LISTED_CUSTOMER_COUNT]
     )
-    last_visit = _list_customer_visits("id").order_by("-occurred_at").values("local_date")[:1]
-    customers = Customer.objects.annotate(last_visit_date=Subquery(last_visit)).in_bulk(
+
+
+def _list_top_spenders(groups: QuerySet[Any]) -> list[dict[str, Any]]:
+    spenders = list(groups.order_by("-spend_sen", "customer_id")[:LISTED_CUSTOMER_COUNT])
+    last_visit_date = _select_visit_date("id", ordering="-occurred_at")
+    customers = Customer.objects.annotate(last_visit_date=last_visit_date).in_bulk(
         [spender["customer_id"] for spender in spenders]
     )
     return [{**spender, "customer": customers[spender["customer_id"]]} for spender in spenders]
 
 
-def _list_customer_visits(outer_field: str) -> QuerySet[Visit]:
-    """Return the subquery of valid visits, at any outlet, of the customer in `outer_field`."""
-    return Visit.objects.filter(customer=OuterRef(outer_field), voided_at=None)
+def _select_visit_date(customer_field: str, *, ordering: str) -> Subquery:
+    """Select the date of the customer's first valid visit in `ordering`, at any outlet.
+
+    This is one index lookup. PostgreSQL may answer an EXISTS by hashing every visit instead.
+    """
+    visits = Visit.objects.filter(customer=OuterRef(customer_field), voided_at=None)
+    return Subquery(visits.order_by(ordering).values("local_date")[:1])
 
 
 def _sum_points_outstanding() -> int:

@@ -1,3 +1,6 @@
+from functools import cached_property
+from typing import Any
+
 from rest_framework import serializers
 
 from core.serializers import ApiSerializer
@@ -31,7 +34,13 @@ class ReportProductSerializer(ApiSerializer):
 
 
 class StockReportRowSerializer(ReportProductSerializer, StockReportTotalsSerializer):
-    pass
+    def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
+        # The values need no conversion, and DRF's loop over the fields is slow for 5,000 rows.
+        return {json_name: instance[source] for json_name, source in self.field_sources}
+
+    @cached_property
+    def field_sources(self) -> list[tuple[str, Any]]:
+        return [(json_name, field.source) for json_name, field in self.fields.items()]
 
 
 class StockReportCategorySerializer(StockReportTotalsSerializer):

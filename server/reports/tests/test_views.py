@@ -79,7 +79,7 @@ def test_unknown_type_and_period_get_400(worker_api):
 @pytest.mark.usefixtures("create_data_at_both_outlets")
 @pytest.mark.parametrize(
     ("method_name", "expected_count"),
-    [("get_activity", 6), ("get_stock_report", 6), ("get_visit_report", 6), ("get_insights", 13)],
+    [("get_activity", 6), ("get_stock_report", 6), ("get_visit_report", 6), ("get_insights", 11)],
 )
 def test_query_count_is_constant(reader, django_assert_num_queries, method_name, expected_count):
     with django_assert_num_queries(expected_count):
