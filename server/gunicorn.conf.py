@@ -1,5 +1,7 @@
 """gunicorn reads this file when it is started in this directory."""
 
+import gc
+import importlib
 import os
 
 wsgi_app = "config.wsgi:application"
@@ -16,3 +18,10 @@ keepalive = 75
 accesslog = None
 # The process is managed by signals. The socket's default path is shared by all of a user's servers.
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    # Django would otherwise import the views during the worker's first request.
+    importlib.import_module("config.urls")
+    # A long list triggers full collections, which would each traverse every imported module.
+    gc.freeze()

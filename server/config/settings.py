@@ -150,6 +150,8 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.exception_handler.handle_exception",
     "COERCE_DECIMAL_TO_STRING": False,
+    # orjson writes the same ISO 8601 text as DRF, several times faster.
+    "DATETIME_FORMAT": None,
     "NUM_PROXIES": NUM_PROXIES,
     "URL_FORMAT_OVERRIDE": None,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",

@@ -6,12 +6,13 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db import transaction
+from django.db import connection, transaction
+from django.utils import timezone
 from rest_framework import serializers, status
 from rest_framework.request import Request
 
 from core.errors import ApiError, ErrorCode
-from core.models import IdempotencyKey
+from core.models import NO_RECORD_ID, IdempotencyKey
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
 
@@ -36,16 +37,14 @@ def apply_once(request: Request, write: Callable[[], WriteOutcome]) -> WriteOutc
             return write()
 
         request_hash = _hash_request(request)
-        stored, is_first = IdempotencyKey.objects.get_or_create(
-            key=key, defaults={"request_hash": request_hash}
-        )
-        if is_first:
+        if _insert_key(key, request_hash):
             outcome = write()
             IdempotencyKey.objects.filter(key=key).update(
                 record_id=outcome.record_id, status_code=outcome.status_code
             )
             return outcome
 
+    stored = IdempotencyKey.objects.get(key=key)
     if stored.request_hash not in (request_hash, ""):
         raise ApiError(
             ErrorCode.IDEMPOTENCY_KEY_REUSED,
@@ -58,6 +57,19 @@ def apply_once(request: Request, write: Callable[[], WriteOutcome]) -> WriteOutc
 def erase_request_hashes(*, record_id: UUID) -> None:
     """Erase hashes from which personal data could be guessed. The keys still block repeats."""
     IdempotencyKey.objects.filter(record_id=record_id).update(request_hash="")
+
+
+def _insert_key(key: UUID, request_hash: str) -> bool:
+    """Return False if `key` is already stored. `get_or_create` would take four statements."""
+    with connection.cursor() as cursor:
+        cursor.execute(
+            """
+            INSERT INTO core_idempotencykey (key, request_hash, record_id, status_code, created_at)
+            VALUES (%s, %s, %s, 0, %s) ON CONFLICT (key) DO NOTHING
+            """,
+            [key, request_hash, NO_RECORD_ID, timezone.now()],
+        )
+        return bool(cursor.rowcount)
 
 
 def _parse_key(request: Request) -> UUID | None:

@@ -3,10 +3,13 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cache
+from io import BytesIO
 from typing import Any, Generic, TypeVar
 
+import orjson
 from django.core import signing
 from django.db.models import Model, Q, QuerySet
+from django.http import HttpResponse
 from rest_framework import serializers
 
 from core.serializers import ApiSerializer
@@ -37,6 +40,18 @@ def get_page_serializer(row_serializer: type[ApiSerializer]) -> type[ApiSerializ
     name = row_serializer.__name__.removesuffix("Serializer")
     fields = {"results": row_serializer(many=True), "next": serializers.CharField(allow_null=True)}
     return type(f"{name}PageSerializer", (ApiSerializer,), fields)
+
+
+def render_whole_list(rows: Iterable[dict[str, Any]]) -> HttpResponse:
+    """Encode each row as it arrives: as dicts, rows take several times the memory of their JSON."""
+    body = BytesIO()
+    body.write(b'{"results":[')
+    for index, row in enumerate(rows):
+        if index > 0:
+            body.write(b",")
+        body.write(orjson.dumps(row))
+    body.write(b'],"next":null}')
+    return HttpResponse(body.getvalue(), content_type="application/json")
 
 
 def paginate(

@@ -21,6 +21,7 @@ class ApiSerializer(serializers.Serializer[Any]):
     """Fields are declared, and validated data is keyed, in snake_case; JSON is camelCase.
 
     Put per-field rules in a field class or `validators`: `validate_<field>` is not called.
+    `parse` and `serialize` share one instance between threads, so fields must keep no state.
     """
 
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
@@ -37,9 +38,17 @@ class ApiSerializer(serializers.Serializer[Any]):
     @classmethod
     def parse(cls, data: Any, *, partial: bool = False) -> dict[str, Any]:
         """Return the validated `data`, or raise ValidationError."""
-        serializer = cls(data=data, partial=partial)
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
+        return dict(_get_shared_instance(cls, partial=partial).run_validation(data))
+
+    @classmethod
+    def serialize(cls, instance: Any) -> dict[str, Any]:
+        return _get_shared_instance(cls, partial=False).to_representation(instance)
+
+
+@cache
+def _get_shared_instance(serializer_class: type[ApiSerializer], *, partial: bool) -> ApiSerializer:
+    """Each new instance deep-copies its fields, which can cost more than using them."""
+    return serializer_class(partial=partial)
 
 
 class NameField(serializers.CharField):

@@ -40,7 +40,7 @@ class ItemImportView(APIView):
     def post(self, request: Request) -> Response:
         staff = require_admin(request)
         result = import_items(staff=staff, **ItemImportSerializer.parse(request.data))
-        return Response(ItemImportResultSerializer(result).data)
+        return Response(ItemImportResultSerializer.serialize(result))
 
 
 class CustomerImportView(APIView):
@@ -54,7 +54,7 @@ class CustomerImportView(APIView):
     def post(self, request: Request) -> Response:
         staff = require_admin(request)
         result = import_customers(staff=staff, **CustomerImportSerializer.parse(request.data))
-        return Response(CustomerImportResultSerializer(result).data)
+        return Response(CustomerImportResultSerializer.serialize(result))
 
 
 class CsvView(APIView):

@@ -25,7 +25,7 @@ OutletPageSerializer = get_page_serializer(OutletSerializer)
 class OutletListView(APIView):
     @describe_operation("listOutlets", responses={200: OutletPageSerializer})
     def get(self, request: Request) -> Response:
-        return Response(OutletPageSerializer(Page(selectors.list_outlets())).data)
+        return Response(OutletPageSerializer.serialize(Page(selectors.list_outlets())))
 
     @describe_operation(
         "createOutlet",
@@ -61,7 +61,7 @@ class OutletDetailView(APIView):
 class SettingsView(APIView):
     @describe_operation("getSettings", responses={200: SettingsSerializer})
     def get(self, request: Request) -> Response:
-        return Response(SettingsSerializer(selectors.get_current_settings()).data)
+        return Response(SettingsSerializer.serialize(selectors.get_current_settings()))
 
     @describe_operation(
         "updateSettings",
@@ -78,9 +78,9 @@ class SettingsView(APIView):
             return WriteOutcome(NO_RECORD_ID, status.HTTP_200_OK)
 
         apply_once(request, write)
-        return Response(SettingsSerializer(selectors.get_current_settings()).data)
+        return Response(SettingsSerializer.serialize(selectors.get_current_settings()))
 
 
 def _build_outlet_response(outcome: WriteOutcome) -> Response:
     outlet = selectors.list_outlets().get(id=outcome.record_id)
-    return Response(OutletSerializer(outlet).data, status=outcome.status_code)
+    return Response(OutletSerializer.serialize(outlet), status=outcome.status_code)

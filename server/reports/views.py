@@ -40,7 +40,7 @@ class ActivityView(APIView):
         query = ActivityQuerySerializer.parse(request.query_params)
         outlet_id = authorize_outlet_query(request, query)
         activity = get_activity(outlet_id=outlet_id, day=query["date"])
-        return Response(ActivitySerializer(activity).data)
+        return Response(ActivitySerializer.serialize(activity))
 
 
 class ReportView(APIView):
@@ -54,9 +54,9 @@ class ReportView(APIView):
         period = _get_query_period(query)
         if query["type"] == ReportType.STOCK:
             stock_report = get_stock_report(outlet_id=outlet_id, period=period)
-            return Response(StockReportSerializer(stock_report).data)
+            return Response(StockReportSerializer.serialize(stock_report))
         visit_report = get_visit_report(outlet_id=outlet_id, period=period)
-        return Response(VisitReportSerializer(visit_report).data)
+        return Response(VisitReportSerializer.serialize(visit_report))
 
 
 class ReportInsightsView(APIView):
@@ -73,7 +73,7 @@ class ReportInsightsView(APIView):
             period=_get_query_period(query),
             is_admin=get_staff(request).is_admin,
         )
-        return Response(ReportInsightsSerializer(insights).data)
+        return Response(ReportInsightsSerializer.serialize(insights))
 
 
 def _get_query_period(query: dict[str, Any]) -> Period:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Sum
+from django.db.models import F, Q, Sum
 
 from core.business_time import get_local_today
 from stock.models import Item, MovementReason, MovementType, StockMovement
@@ -32,10 +32,6 @@ class ReorderLine:
         return self.item.quantity * SALES_WINDOW_DAYS // self.sold_quantity
 
     @property
-    def needs_order(self) -> bool:
-        return self.is_low or (self.days_left is not None and self.days_left < MIN_DAYS_LEFT)
-
-    @property
     def suggested_quantity(self) -> int:
         """Whole packs that bring the stock to TARGET_DAYS of sales and above its threshold."""
         expected_sales = math.ceil(self.sold_quantity * TARGET_DAYS / SALES_WINDOW_DAYS)
@@ -52,12 +48,19 @@ class ReorderLine:
 def list_reorder_lines(*, outlet_id: UUID) -> list[ReorderLine]:
     """Return the lines with the fewest days left first, then those without sales."""
     sold_quantities = _sum_recent_sales(outlet_id)
-    items = list_items(outlet_id=outlet_id).select_related("product")
-    lines = [ReorderLine(item, sold_quantities.get(item.id, 0)) for item in items]
-    return sorted(
-        (line for line in lines if line.needs_order),
-        key=lambda line: math.inf if line.days_left is None else line.days_left,
-    )
+    items = list_items(outlet_id=outlet_id)
+    # Few items need an order, so only those are loaded as models.
+    short_item_ids = [
+        item_id
+        for item_id, quantity in items.values_list("id", "quantity").order_by()
+        if quantity * SALES_WINDOW_DAYS < sold_quantities.get(item_id, 0) * MIN_DAYS_LEFT
+    ]
+    needs_order = Q(quantity__lte=F("low_threshold")) | Q(id__in=short_item_ids)
+    lines = [
+        ReorderLine(item, sold_quantities.get(item.id, 0))
+        for item in items.filter(needs_order).select_related("product")
+    ]
+    return sorted(lines, key=lambda line: math.inf if line.days_left is None else line.days_left)
 
 
 def _sum_recent_sales(outlet_id: UUID) -> dict[UUID, int]:

@@ -8,6 +8,7 @@ Tests compare the rows with the serializers that describe them in the schema.
 """
 
 from collections import defaultdict
+from collections.abc import Iterator
 from typing import Any
 from uuid import UUID
 
@@ -24,7 +25,8 @@ Row = dict[str, Any]
 ISO_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
 
 
-def build_item_rows(items: QuerySet[Item]) -> list[Row]:
+def generate_item_rows(items: QuerySet[Item], *, use_cursor: bool = False) -> Iterator[Row]:
+    """`use_cursor` fetches in batches, which bounds the memory but takes more round trips."""
     values = items.values_list(
         _cast_to_text("id"),
         _cast_to_text("outlet_id"),
@@ -41,7 +43,7 @@ def build_item_rows(items: QuerySet[Item]) -> list[Row]:
         _format_timestamp("last_counted_at"),
         _format_timestamp("updated_at"),
     )
-    return [
+    return (
         {
             "id": item_id,
             "outletId": outlet_id,
@@ -73,12 +75,12 @@ def build_item_rows(items: QuerySet[Item]) -> list[Row]:
             is_archived,
             last_counted_at,
             updated_at,
-        ) in values
-    ]
+        ) in (values.iterator() if use_cursor else values)
+    )
 
 
 def build_item_row(item_id: UUID) -> Row:
-    return build_item_rows(Item.objects.filter(id=item_id))[0]
+    return next(generate_item_rows(Item.objects.filter(id=item_id)))
 
 
 def build_product_rows(*, with_quantities: bool) -> list[Row]:

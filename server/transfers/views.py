@@ -36,7 +36,7 @@ class TransferListView(APIView):
             limit=query["limit"],
             cursor=query.get("cursor"),
         )
-        return Response(TransferPageSerializer(page).data)
+        return Response(TransferPageSerializer.serialize(page))
 
     @describe_operation(
         "sendTransfer",
@@ -59,7 +59,7 @@ class TransferDetailView(APIView):
         transfer = selectors.list_transfers().get(id=transfer_id)
         if not can_use_outlet(get_staff(request), transfer.from_outlet_id):
             authorize_outlet(request, transfer.to_outlet_id)
-        return Response(TransferSerializer(transfer).data)
+        return Response(TransferSerializer.serialize(transfer))
 
 
 class TransferReceiveView(APIView):
@@ -94,4 +94,4 @@ class TransferCancelView(APIView):
 
 def _build_transfer_response(outcome: WriteOutcome) -> Response:
     transfer = selectors.list_transfers().get(id=outcome.record_id)
-    return Response(TransferSerializer(transfer).data, status=outcome.status_code)
+    return Response(TransferSerializer.serialize(transfer), status=outcome.status_code)

@@ -135,3 +135,10 @@ def test_enabling_does_not_restore_a_revoked_link(invite_worker, admin_api, clie
 def test_invitation_query_count(invite_worker, django_assert_num_queries):
     with django_assert_num_queries(11):
         invite_worker()
+
+
+def test_resending_query_count(invite_worker, admin_api, django_assert_num_queries):
+    staff_id = invite_worker().json()["id"]
+
+    with django_assert_num_queries(7):
+        assert admin_api.post(f"/staff/{staff_id}/invitation").status_code == 201

@@ -55,3 +55,8 @@ def test_each_broken_rule_has_its_own_code(db, new_password, expected_codes):
     response = post_password_change(api, new_password=new_password)
 
     assert get_error_codes(response, "newPassword") == expected_codes
+
+
+def test_change_query_count(worker_api, django_assert_num_queries):
+    with django_assert_num_queries(21):
+        assert post_password_change(worker_api).status_code == 204

@@ -84,3 +84,8 @@ def test_address_is_throttled_after_30_requests():
     statuses = [request_reset(f"guess{index}@example.test").status_code for index in range(31)]
 
     assert statuses == [204] * 30 + [429]
+
+
+def test_request_query_count(worker, mailbox, django_assert_num_queries):
+    with django_assert_num_queries(12):
+        assert request_reset(worker.email).status_code == 204

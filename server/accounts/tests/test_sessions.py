@@ -113,3 +113,8 @@ def test_profile_takes_three_queries_when_it_extends_the_token(
 def test_login_query_count(worker, django_assert_num_queries):
     with django_assert_num_queries(16):
         post_login(worker.email)
+
+
+def test_logout_query_count(worker_api, django_assert_num_queries):
+    with django_assert_num_queries(3):
+        assert worker_api.post("/auth/logout").status_code == 204

@@ -24,7 +24,7 @@ class LoginView(PublicView):
             **LoginSerializer.parse(request.data), client_address=_get_client_address(request)
         )
         token = services.create_token(staff=staff)
-        return Response(SessionSerializer({"token": token, "profile": staff}).data)
+        return Response(SessionSerializer.serialize({"token": token, "profile": staff}))
 
 
 class LogoutView(APIView):
@@ -37,7 +37,7 @@ class LogoutView(APIView):
 class ProfileView(APIView):
     @describe_operation("getProfile", responses={200: StaffProfileSerializer})
     def get(self, request: Request) -> Response:
-        return Response(StaffProfileSerializer(get_staff(request)).data)
+        return Response(StaffProfileSerializer.serialize(get_staff(request)))
 
 
 class PasswordView(APIView):

@@ -25,7 +25,7 @@ class StaffListView(APIView):
     @describe_operation("listStaff", responses={200: StaffMemberPageSerializer})
     def get(self, request: Request) -> Response:
         require_admin(request)
-        return Response(StaffMemberPageSerializer(Page(selectors.list_staff())).data)
+        return Response(StaffMemberPageSerializer.serialize(Page(selectors.list_staff())))
 
     @describe_operation(
         "inviteStaff", request=StaffCreateSerializer, responses={201: InvitedStaffMemberSerializer}
@@ -35,7 +35,7 @@ class StaffListView(APIView):
         staff = services.create_staff(**StaffCreateSerializer.parse(request.data))
         invitation = services.invite_staff(staff_id=staff.id)
         return Response(
-            {**StaffMemberSerializer(staff).data, **InvitationSerializer(invitation).data},
+            StaffMemberSerializer.serialize(staff) | InvitationSerializer.serialize(invitation),
             status=status.HTTP_201_CREATED,
         )
 
@@ -56,7 +56,7 @@ class StaffDetailView(APIView):
             return WriteOutcome(staff_id, status.HTTP_200_OK)
 
         staff = selectors.list_staff().get(id=apply_once(request, write).record_id)
-        return Response(StaffMemberSerializer(staff).data)
+        return Response(StaffMemberSerializer.serialize(staff))
 
 
 class InvitationView(APIView):
@@ -65,4 +65,4 @@ class InvitationView(APIView):
         """Replaces earlier links. For an active staff member it serves as a password reset."""
         require_admin(request)
         invitation = services.invite_staff(staff_id=staff_id)
-        return Response(InvitationSerializer(invitation).data, status=status.HTTP_201_CREATED)
+        return Response(InvitationSerializer.serialize(invitation), status=status.HTTP_201_CREATED)

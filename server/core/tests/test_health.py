@@ -19,3 +19,8 @@ def test_database_outage_returns_503(anonymous_api):
         response = anonymous_api.get("/health")
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+
+
+def test_health_takes_one_query(anonymous_api, django_assert_num_queries):
+    with django_assert_num_queries(1):
+        anonymous_api.get("/health")

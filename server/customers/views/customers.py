@@ -78,4 +78,4 @@ class CustomerDetailView(APIView):
 
 def _build_customer_response(customer_id: UUID, status_code: int = status.HTTP_200_OK) -> Response:
     customer = get_customer_detail(customer_id)
-    return Response(CustomerDetailSerializer(customer).data, status=status_code)
+    return Response(CustomerDetailSerializer.serialize(customer), status=status_code)

@@ -32,7 +32,7 @@ class CustomerSearchView(APIView):
         data = CustomerSearchSerializer.parse(request.data)
         customers = search_customers(data.pop("query"))
         page = paginate(customers, ordering=MOST_RECENTLY_ACTIVE_FIRST, **data)
-        return Response(CustomerPageSerializer(page).data)
+        return Response(CustomerPageSerializer.serialize(page))
 
 
 class CustomerDirectoryView(APIView):
@@ -44,7 +44,9 @@ class CustomerDirectoryView(APIView):
     def get(self, request: Request) -> Response:
         """Returns the 20,000 most recently active customers, or the changes after `since`."""
         query = CustomerDirectoryQuerySerializer.parse(request.query_params)
-        return Response(CustomerDirectorySerializer(get_directory(since=query.get("since"))).data)
+        return Response(
+            CustomerDirectorySerializer.serialize(get_directory(since=query.get("since")))
+        )
 
 
 class BirthdayListView(APIView):
@@ -71,4 +73,4 @@ class BirthdayListView(APIView):
             cursor=query.get("cursor"),
         )
         body = {"results": page.results, "next": page.next, "total_count": customers.count()}
-        return Response(BirthdayPageSerializer(body).data)
+        return Response(BirthdayPageSerializer.serialize(body))

@@ -32,7 +32,7 @@ class PointsEntryListView(APIView):
         query = PageQuerySerializer.parse(request.query_params)
         entries = list_points_entries().filter(customer=get_customer(customer_id))
         page = paginate(entries, ordering=NEWEST_ENTRY_FIRST, **query)
-        return Response(PointsEntryPageSerializer(page).data)
+        return Response(PointsEntryPageSerializer.serialize(page))
 
     @describe_operation(
         "createPointsEntry",
@@ -76,4 +76,4 @@ class PointsEntryReversalView(APIView):
 
 def _build_entry_response(outcome: WriteOutcome) -> Response:
     entry = list_points_entries().select_related("customer").get(id=outcome.record_id)
-    return Response(PointsEntryResultSerializer(entry).data, status=outcome.status_code)
+    return Response(PointsEntryResultSerializer.serialize(entry), status=outcome.status_code)

@@ -34,7 +34,7 @@ class CustomerVisitListView(APIView):
         query = PageQuerySerializer.parse(request.query_params)
         visits = list_visits().filter(customer=get_customer(customer_id))
         page = paginate(visits, ordering=NEWEST_VISIT_FIRST, **query)
-        return Response(VisitPageSerializer(page).data)
+        return Response(VisitPageSerializer.serialize(page))
 
     @describe_operation(
         "logVisit",
@@ -87,9 +87,9 @@ class DayVisitListView(APIView):
         page = paginate(
             visits, ordering=NEWEST_VISIT_FIRST, limit=query["limit"], cursor=query.get("cursor")
         )
-        return Response(DayVisitPageSerializer(page).data)
+        return Response(DayVisitPageSerializer.serialize(page))
 
 
 def _build_visit_response(outcome: WriteOutcome) -> Response:
     visit = list_visits().select_related("customer").get(id=outcome.record_id)
-    return Response(VisitResultSerializer(visit).data, status=outcome.status_code)
+    return Response(VisitResultSerializer.serialize(visit), status=outcome.status_code)

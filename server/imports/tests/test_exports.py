@@ -109,6 +109,12 @@ def test_template_is_a_valid_file(admin_api, outlet, kind):
     assert (result["createdCount"], result["errors"], result["ignoredHeadings"]) == (1, [], [])
 
 
+@pytest.mark.parametrize("kind", ["items", "customers"])
+def test_template_takes_only_the_authentication_queries(admin_api, django_assert_num_queries, kind):
+    with django_assert_num_queries(2):
+        assert admin_api.get(f"/imports/{kind}/template").status_code == 200
+
+
 @pytest.mark.parametrize(("kind", "expected_query_count"), [("items", 4), ("customers", 3)])
 def test_export_query_count_is_constant(
     admin_api, django_assert_num_queries, kind, expected_query_count

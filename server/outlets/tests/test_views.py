@@ -84,3 +84,17 @@ def test_default_threshold_can_be_zero(admin_api):
 def test_read_query_count(worker_api, django_assert_num_queries, path, expected_count):
     with django_assert_num_queries(expected_count):
         worker_api.get(path)
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "expected_count"),
+    [("post", "/outlets", 8), ("patch", "/outlets/{id}", 11), ("patch", "/settings", 15)],
+)
+def test_write_query_count(
+    admin_api, outlet, django_assert_num_queries, method, path, expected_count
+):
+    # Valid for every write, since each ignores the fields of the others.
+    body = {"name": "Ampang", "pointsPerRinggit": 2, "defaultLowThreshold": 3}
+
+    with django_assert_num_queries(expected_count):
+        assert getattr(admin_api, method)(path.format(id=outlet.id), body).status_code < 300

@@ -19,7 +19,7 @@ NEW_ITEM = {"name": "Kopi", "category": "drinks", "unit": "can", "openingQuantit
         ("/products", 4),
         ("/items/{item.id}", 4),
         ("/items/{item.id}/movements", 4),
-        ("/reorder-list?outletId={item.outlet_id}", 4),
+        ("/reorder-list?outletId={item.outlet_id}", 5),
     ],
 )
 def test_read_query_count(admin_api, outlet, item, django_assert_num_queries, path, query_count):
@@ -33,11 +33,11 @@ def test_read_query_count(admin_api, outlet, item, django_assert_num_queries, pa
 @pytest.mark.parametrize(
     ("method", "path", "body", "query_count"),
     [
-        ("post", "/items", NEW_ITEM, 23),
-        ("patch", "/items/{item.id}", {"name": "Kopi"}, 19),
-        ("post", "/items/{item.id}/movements", STOCK_OUT, 17),
-        ("post", "/items/{item.id}/movements", COUNT, 20),
-        ("post", "/movements/{movement.id}/reversal", {}, 18),
+        ("post", "/items", NEW_ITEM, 20),
+        ("patch", "/items/{item.id}", {"name": "Kopi"}, 16),
+        ("post", "/items/{item.id}/movements", STOCK_OUT, 14),
+        ("post", "/items/{item.id}/movements", COUNT, 17),
+        ("post", "/movements/{movement.id}/reversal", {}, 15),
     ],
 )
 def test_write_query_count(
@@ -54,3 +54,11 @@ def test_write_query_count(
 def test_photo_upload_query_count(admin_api, item, django_assert_num_queries):
     with django_assert_num_queries(12):
         assert post_photo(admin_api, item).status_code == 201
+
+
+@pytest.mark.parametrize("url_field", ["photoUrl", "thumbnailUrl"])
+def test_photo_read_query_count(admin_api, item, django_assert_num_queries, url_field):
+    url = post_photo(admin_api, item).json()[url_field]
+
+    with django_assert_num_queries(2):
+        assert b"".join(admin_api.get(url).streaming_content)

@@ -1,8 +1,10 @@
+import json
 from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
 from django.utils import timezone
+from drf_orjson_renderer.renderers import ORJSONRenderer
 
 from outlets.tests.factories import OutletFactory
 from stock.serializers.items import ItemSerializer, ProductSerializer
@@ -23,7 +25,8 @@ def test_rows_equal_the_output_of_their_schema_serializer(admin_api, item, path,
     rows = admin_api.get(path).json()["results"]
 
     assert len(rows) == 2
-    assert [serializer(serializer.parse(row)).data for row in rows] == rows
+    serialized_rows = [serializer.serialize(serializer.parse(row)) for row in rows]
+    assert json.loads(ORJSONRenderer().render(serialized_rows)) == rows
 
 
 def test_item_row_has_timestamps_in_utc(admin_api):

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.http import HttpResponse
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,7 +8,7 @@ from rest_framework.views import APIView
 
 from accounts.access import authorize_outlet, authorize_outlet_query, get_staff, require_admin
 from core.idempotency import WriteOutcome, apply_once
-from core.pagination import get_page_serializer
+from core.pagination import get_page_serializer, render_whole_list
 from core.schema import describe_operation
 from stock import rows, selectors
 from stock.serializers.items import (
@@ -27,11 +28,11 @@ class ItemListView(APIView):
         parameters=[ItemQuerySerializer],
         responses={200: get_page_serializer(ItemSerializer)},
     )
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> HttpResponse:
         query = ItemQuerySerializer.parse(request.query_params)
         outlet_id = authorize_outlet_query(request, query)
         matches = selectors.list_items(outlet_id=outlet_id, archived=query["archived"])
-        return Response({"results": rows.build_item_rows(matches), "next": None})
+        return render_whole_list(rows.generate_item_rows(matches, use_cursor=outlet_id is None))
 
     @describe_operation(
         "createItem", request=ItemCreateSerializer, responses={201: ItemSerializer}, idempotent=True

@@ -33,7 +33,7 @@ class MovementListView(APIView):
         authorize_outlet(request, selectors.get_item_outlet_id(item_id))
         query = PageQuerySerializer.parse(request.query_params)
         page = paginate(selectors.list_movements(item_id=item_id), ordering=["-sequence"], **query)
-        return Response(MovementPageSerializer(page).data)
+        return Response(MovementPageSerializer.serialize(page))
 
     @describe_operation(
         "createMovement",
@@ -98,6 +98,6 @@ def _build_movement_response(item_id: UUID, outcome: WriteOutcome) -> Response:
     movement = selectors.list_movements(item_id=item_id).filter(id=outcome.record_id).first()
     body = {
         "item": rows.build_item_row(item_id),
-        "movement": None if movement is None else MovementSerializer(movement).data,
+        "movement": None if movement is None else MovementSerializer.serialize(movement),
     }
     return Response(body, status=outcome.status_code)

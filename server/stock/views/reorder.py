@@ -25,4 +25,4 @@ class ReorderListView(APIView):
         if outlet_id is None:
             raise ValidationError({"outletId": ["Must be the id of one outlet."]}, code="required")
         lines = list_reorder_lines(outlet_id=outlet_id)
-        return Response(ReorderLinePageSerializer(Page(lines)).data)
+        return Response(ReorderLinePageSerializer.serialize(Page(lines)))
