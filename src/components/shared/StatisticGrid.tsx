@@ -7,7 +7,7 @@ import { Text } from './Text';
 /** A longer value takes the smaller font, so that it fits beside the icon at 320 dp. */
 const MAX_LARGE_VALUE_LENGTH = 5;
 
-export interface Statistic {
+interface Statistic {
   label: string;
   value: string;
   caption: string;

@@ -25,6 +25,6 @@ export { SearchBox } from './SearchBox';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
-export { StatisticGrid, type Statistic } from './StatisticGrid';
+export { StatisticGrid } from './StatisticGrid';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
