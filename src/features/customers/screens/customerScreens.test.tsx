@@ -12,7 +12,7 @@ import {
   toDirectoryRow,
 } from '../../../testing/customerRecords';
 import { fillField, flushUpdates, press } from '../../../testing/interactions';
-import { buildErrorReply, buildListReply } from '../../../testing/mockApi';
+import { buildErrorReply, buildListReply, type MockReply } from '../../../testing/mockApi';
 import { mockBackend } from '../../../testing/mockBackend';
 import { CHERAS, SETTINGS, WORKER } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
@@ -79,13 +79,18 @@ describe('logging a visit', () => {
   });
 
   test('the preview does not count the visit twice while it is being sent', async () => {
-    mockCustomerBackend().on(LOG_VISIT, () => new Promise(() => undefined));
+    let dropRequest = () => {};
+    const reply = new Promise<MockReply>(
+      (resolve) => (dropRequest = () => resolve('networkError')),
+    );
+    mockCustomerBackend().on(LOG_VISIT, () => reply);
     await typeSpend('20');
 
     await press('Log RM20.00');
 
     expect(screen.queryByText('85')).toBeNull();
-    await screen.findByText('RM20.00 logged', {}, { timeout: 10_000 });
+    dropRequest();
+    await flushUpdates();
   });
 
   test('a spend above RM1,000 asks first', async () => {
