@@ -149,7 +149,7 @@ export const stock = {
     threshold: 'Low-stock alert at',
     barcode: 'Barcode (optional)',
     packSize: 'Pack size (optional)',
-    packSizeHint: 'How many come in a carton',
+    packSizeHint: 'Number in a carton',
     suggestions: 'Already sold in the chain',
     outlets: 'Add to',
     outletsHint: 'Each outlet starts with the opening quantity.',

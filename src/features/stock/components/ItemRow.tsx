@@ -1,9 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { Row, RowValue } from '../../../components/shared';
+import { spacing } from '../../../theme';
 import { formatInteger } from '../../../utils/numbers';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { isLowStock, type StockItem } from '../utils/items';
 import { formatUnit } from '../utils/units';
 import { ItemThumbnail } from './ItemThumbnail';
@@ -29,6 +32,7 @@ export const ItemRow = memo(function ItemRow({
   onPress,
 }: Props) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { quantity } = item;
   return (
     <Row
@@ -36,14 +40,14 @@ export const ItemRow = memo(function ItemRow({
       subtitle={subtitle ?? t(`stock.categories.${item.category}`)}
       leading={<ItemThumbnail item={item} />}
       trailing={
-        <>
+        <View style={isNarrow ? styles.stacked : styles.inline}>
           <StockBadges isLow={isLow} quantity={quantity} isPending={item.isPending} />
           <RowValue
             value={formatInteger(quantity)}
             caption={formatUnit(item.unit, quantity)}
             color={isLow ? 'danger' : 'text'}
           />
-        </>
+        </View>
       }
       onPress={() => onPress(item)}
     />
@@ -57,3 +61,8 @@ function arePropsEqual(
 ): boolean {
   return shallow(item, nextItem) && shallow(props, nextProps);
 }
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2 },
+});

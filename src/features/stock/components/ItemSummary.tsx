@@ -1,26 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Card, Icon, Text, Touchable } from '../../../components/shared';
+import { Card, Text, Touchable } from '../../../components/shared';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { toLocalDate } from '../../../utils/calendar';
 import { formatRelativeDate } from '../../../utils/dateFormat';
 import { formatInteger } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useItemUpload } from '../photos/usePhotoUploads';
 import { isLowStock, type StockItem } from '../utils/items';
 import { formatQuantity, formatUnit } from '../utils/units';
+import { ActionHint } from './ActionHint';
 import { ItemThumbnail } from './ItemThumbnail';
 import { StockBadges } from './StockBadges';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 export function ItemSummary({ item, today }: { item: StockItem; today: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   const hasPhoto = useItemUpload(item.id) !== undefined || item.photoUrl !== null;
   const { quantity, unit, lowThreshold, lastCountedAt, packSize, barcode } = item;
   const isLow = isLowStock(item);
@@ -42,9 +42,11 @@ export function ItemSummary({ item, today }: { item: StockItem; today: string })
           }
         >
           <ItemThumbnail item={item} size={isNarrow ? 80 : 104} />
-          <View style={styles.photoHint}>
-            <Icon name={hasPhoto ? 'arrow-expand' : 'camera-plus-outline'} size={16} color="text" />
-          </View>
+          <ActionHint
+            icon={hasPhoto ? 'arrow-expand' : 'camera-plus-outline'}
+            size={16}
+            inset={spacing.xs}
+          />
         </Touchable>
         <View style={styles.figures}>
           <View style={styles.quantityLine}>
@@ -86,14 +88,6 @@ export function ItemSummary({ item, today }: { item: StockItem; today: string })
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.md, padding: 14 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  photoHint: {
-    position: 'absolute',
-    right: spacing.xs,
-    bottom: spacing.xs,
-    padding: spacing.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
-  },
   figures: { flex: 1 },
   quantityLine: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PendingBadge } from '../../../components/feedback';
-import { Badge, Icon, IconTile, Row, RowValue } from '../../../components/shared';
+import { Badge, IconTile, Row, RowValue } from '../../../components/shared';
 import { spacing } from '../../../theme';
 import { formatSignedInteger } from '../../../utils/numbers';
 import {
@@ -11,6 +11,7 @@ import {
   MOVEMENT_APPEARANCES,
   type HistoryEntry,
 } from '../utils/movements';
+import { ActionHint } from './ActionHint';
 
 interface Props {
   entry: HistoryEntry;
@@ -30,25 +31,21 @@ export function MovementRow({ entry, onReverse }: Props) {
       subtitle={formatMovementDetails(entry)}
       isStruck={entry.reversed}
       leading={
-        <IconTile content={{ icon: appearance.icon }} tone={tone} shape="circle" size={36} />
+        <View>
+          <IconTile content={{ icon: appearance.icon }} tone={tone} shape="circle" size={36} />
+          {onReverse && <ActionHint icon="undo-variant" size={12} inset={-spacing.xs} />}
+        </View>
       }
       trailing={
-        <>
-          {onReverse && (
-            <View role="img" aria-label={t('stock.reversal.submit')}>
-              <Icon name="undo-variant" size={18} />
-            </View>
-          )}
-          <View style={styles.figures}>
-            <RowValue
-              value={formatSignedInteger(entry.quantityDelta)}
-              caption={t('stock.history.result', { quantity: entry.resultingQty })}
-              color={tone}
-            />
-            {entry.isPending && <PendingBadge />}
-            {entry.reversed && <Badge label={t('stock.badges.reversed')} tone="neutral" />}
-          </View>
-        </>
+        <View style={styles.figures}>
+          <RowValue
+            value={formatSignedInteger(entry.quantityDelta)}
+            caption={t('stock.history.result', { quantity: entry.resultingQty })}
+            color={tone}
+          />
+          {entry.isPending && <PendingBadge />}
+          {entry.reversed && <Badge label={t('stock.badges.reversed')} tone="neutral" />}
+        </View>
       }
       onPress={onReverse}
     />
@@ -56,5 +53,5 @@ export function MovementRow({ entry, onReverse }: Props) {
 }
 
 const styles = StyleSheet.create({
-  figures: { minWidth: 68, alignItems: 'flex-end', gap: spacing.xs },
+  figures: { alignItems: 'flex-end', gap: spacing.xs },
 });

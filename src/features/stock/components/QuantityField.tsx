@@ -56,6 +56,7 @@ export function QuantityField({ unit, packSize, ...props }: Props) {
           label={t('stock.quantityField.looseUnits', { unit: pluralUnit })}
           value={entry.looseUnits}
           placeholder="0"
+          style={styles.looseUnits}
           hint={
             total === null
               ? undefined
@@ -81,5 +82,6 @@ const TOGGLE_HIT_SLOP = { top: spacing.xs, bottom: spacing.md };
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
+  looseUnits: { marginTop: spacing.xs },
   toggle: { minHeight: spacing.xxl, justifyContent: 'center' },
 });
