@@ -42,3 +42,9 @@ jest.mock('expo-font', () => ({
   loadAsync: async () => {},
   useFonts: () => [true, null],
 }));
+
+// On Android a toast's spring is driven by JavaScript timers, which would run outside act().
+jest.mock('react-native-toast-message/lib/src/utils/animationConfig', () => ({
+  ...jest.requireActual('react-native-toast-message/lib/src/utils/animationConfig'),
+  resolveAnimationConfig: () => ({ type: 'timing', duration: 0 }),
+}));

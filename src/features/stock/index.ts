@@ -10,7 +10,6 @@ import { MovementSheet } from './screens/MovementSheet';
 import { ProductOutletsScreen } from './screens/ProductOutletsScreen';
 import { ReverseMovementSheet } from './screens/ReverseMovementSheet';
 
-export { ItemRow } from './components/ItemRow';
 export { ItemThumbnail } from './components/ItemThumbnail';
 export { QuantityField } from './components/QuantityField';
 export { cacheItem } from './hooks/itemQueries';
@@ -20,8 +19,7 @@ export { describePhotoFailure, usePhotoUploader, usePhotoUploads } from './photo
 export { StockScreen } from './screens/StockScreen';
 export { CATEGORY_APPEARANCES, getCategoryLabel, getCategoryOptions } from './utils/categories';
 export { confirmQuantity } from './utils/confirmQuantity';
-export { isLowStock, normalizeBarcode, type StockItem } from './utils/items';
-export { REASONS_BY_TYPE } from './utils/movements';
+export { normalizeBarcode, type StockItem } from './utils/items';
 export { searchItems } from './utils/searchItems';
 export { describeStockWrite, openStockWriteEditor } from './utils/stockWrites';
 export { formatQuantity, formatUnit } from './utils/units';
