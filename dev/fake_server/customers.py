@@ -75,10 +75,11 @@ def get_customer(customer_id: str) -> Record:
 def search_customers() -> Record:
     query = parse_body("CustomerSearchRequest").get("query", "").lower()
     digits = "".join(filter(str.isdigit, query))
+    field, terms = ("phone", [digits]) if digits else ("name", query.split())
     matches = [
         customer
         for customer in get_store().customers
-        if (digits in customer["phone"] if digits else query in (customer["name"] or "").lower())
+        if all(term in (customer[field] or "").lower() for term in terms)
     ]
     return build_page(sorted(matches, key=_get_last_active_time, reverse=True))
 

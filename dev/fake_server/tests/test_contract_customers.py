@@ -32,7 +32,7 @@ def test_invalid_registration_names_the_field(worker_client, fields):
     assert (response.status_code, response.json()["details"].keys()) == (400, fields.keys())
 
 
-@pytest.mark.parametrize(("query", "count"), [("", 1), ("012-345", 1), ("aisy", 1), ("999", 0)])
+@pytest.mark.parametrize(("query", "count"), [("", 1), ("012-345", 1), ("yah ais", 1), ("999", 0)])
 def test_search_matches_phone_or_name(worker_client, customer_id, query, count):
     ids = worker_client.list_values("searchCustomers", "id", body={"query": query})
 
