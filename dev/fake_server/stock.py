@@ -147,7 +147,7 @@ def _add_movement(
 
 def _build_product(items: list[Record]) -> Record:
     product = {"id": items[0]["productId"], **pick_fields(items[0], *PRODUCT_FIELDS)}
-    if request.args.get("withQuantities") != "true" or get_staff()["role"] != "admin":
+    if request.args.get("withQuantities") == "false" or get_staff()["role"] != "admin":
         return product | {"totalQuantity": None, "outlets": []}
     outlets = [
         {"itemId": item["id"], **pick_fields(item, "outletId", "quantity", "lowThreshold")}

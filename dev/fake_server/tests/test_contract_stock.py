@@ -34,7 +34,7 @@ def test_only_an_admin_gets_a_product_total(
     other_worker_client.create_item(openingQuantity=4)
     client = request.getfixturevalue(caller)
 
-    totals = client.list_values("listProducts", "totalQuantity", query={"withQuantities": "true"})
+    totals = client.list_values("listProducts", "totalQuantity")
 
     assert totals == [(expected,)]
 
