@@ -13,6 +13,14 @@ export async function press(
   const [topmost] = (await screen.findAllByRole(role, { name })).reverse();
   if (topmost) fireEvent.press(topmost);
   await flushUpdates();
+  if (role === 'tab') await waitForTabTransition();
+}
+
+/** The tab navigator sets its state after one animation frame and a further timeout of 32 ms. */
+async function waitForTabTransition(): Promise<void> {
+  await act(async () => {
+    for (const delayMs of [16, 32]) await new Promise((resolve) => setTimeout(resolve, delayMs));
+  });
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
