@@ -16,7 +16,7 @@ test.describe('with one outlet', () => {
     await chooseCsv(page, ITEMS_CSV);
 
     await expect(page.getByText('Row 3 · Twisties')).toBeVisible();
-    await expect(page.getByText('"-3" · In stock cannot be below zero')).toBeVisible();
+    await expect(page.getByText('In stock cannot be below zero · "-3"')).toBeVisible();
     expect((await listItems({ client: adminClient })).data.results).toEqual([]);
   });
 

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderLeftWidth: 4,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

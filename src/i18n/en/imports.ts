@@ -81,7 +81,7 @@ export const imports = {
   fixRefused_one: 'Correct the refused row and import the file again. Nothing is added twice.',
   fixRefused_other: 'Correct the refused rows and import the file again. Nothing is added twice.',
   row: 'Row {{rowNumber}}',
-  cellProblem: '"{{value}}" · {{reason}}',
+  cellProblem: '{{reason}} · "{{value}}"',
   archived: 'Archived',
   points_one: 'point',
   points_other: 'points',

@@ -7,7 +7,7 @@ import { useOutletNames } from '../../outlets';
 
 interface Props {
   member: StaffMember;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function StaffRow({ member, onPress }: Props) {

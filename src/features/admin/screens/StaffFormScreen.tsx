@@ -14,7 +14,8 @@ import {
 } from '../../../components/shared';
 import type { StaffMember } from '../../../services/api';
 import { spacing } from '../../../theme';
-import { OutletField, useActiveOutlets } from '../../outlets';
+import { joinDetails } from '../../../utils/text';
+import { OutletField, useActiveOutlets, useOutletNames } from '../../outlets';
 import { useStaffForm } from '../hooks/useStaffForm';
 
 const ROLES = [
@@ -31,13 +32,25 @@ export function StaffFormScreen({ route }: StaticScreenProps<{ member?: StaffMem
   const emailInput = useRef<TextInput>(null);
   const hasOutlets = useActiveOutlets().length > 0;
   const isWorker = form.values.role === 'worker';
+  const getOutletName = useOutletNames();
+  const outletField = form.bindField('outletId');
+  // A small screen or the keyboard hides the role and outlet, so the header and footer repeat them.
+  const assignment = joinDetails(
+    t(`auth.roles.${form.values.role}`),
+    isWorker ? getOutletName(outletField.value) : t('outlets.all'),
+  );
+  const outletError = outletField.error && (
+    <Banner tone="danger" icon="alert-circle" message={outletField.error} />
+  );
   const submitLabel = t(member ? 'common.save' : 'admin.staff.form.send');
 
   return (
     <DetailScreen
       title={t(member ? 'admin.staff.edit' : 'admin.staff.invite')}
-      subtitle={member?.displayName}
-      footer={<SubmitArea form={form} submitLabel={submitLabel} isOnlineOnly />}
+      subtitle={assignment}
+      footer={
+        <SubmitArea form={form} submitLabel={submitLabel} errorContent={outletError} isOnlineOnly />
+      }
     >
       <ScrollBody>
         <Card style={styles.card}>
@@ -79,7 +92,7 @@ export function StaffFormScreen({ route }: StaticScreenProps<{ member?: StaffMem
               onPress={() => navigation.navigate('OutletForm', {})}
             />
           )}
-          {isWorker && <OutletField {...form.bindField('outletId')} />}
+          {isWorker && <OutletField {...outletField} />}
         </Card>
       </ScrollBody>
     </DetailScreen>

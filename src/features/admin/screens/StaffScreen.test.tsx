@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, flushUpdates, press } from '../../../testing/interactions';
 import { buildListReply } from '../../../testing/mockApi';
 import { mockBackend } from '../../../testing/mockBackend';
-import { ADMIN, WORKER } from '../../../testing/records';
+import { ADMIN, BANGSAR, WORKER } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 
 const SITI = {
@@ -15,8 +15,9 @@ const SITI = {
 };
 const INVITE_URL = 'https://api.test/set-password?code=one-time';
 
-async function openStaff() {
+async function openStaff(outletsReply = buildListReply([BANGSAR])) {
   const server = mockBackend(ADMIN);
+  server.on('GET /outlets', outletsReply);
   server.on(
     'GET /staff',
     buildListReply([
@@ -69,6 +70,16 @@ test('an admin is invited without an outlet', async () => {
   expect(server.getRequests('POST /staff')).toMatchObject([
     { body: { role: 'admin', outletId: null } },
   ]);
+});
+
+test('a worker without an outlet is not invited', async () => {
+  const { server } = await openStaff(buildListReply([]));
+  await fillInvitation();
+
+  await press('Send invitation');
+
+  expect(screen.getAllByRole('alert').at(-1)).toHaveTextContent(/Choose an outlet/);
+  expect(server.getRequests('POST /staff')).toEqual([]);
 });
 
 test('the link of an unsent invitation goes to the share sheet', async () => {
