@@ -8,7 +8,8 @@ Tests compare the rows with the serializers that describe them in the schema.
 """
 
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -25,9 +26,47 @@ Row = dict[str, Any]
 ISO_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
 
 
-def generate_item_rows(items: QuerySet[Item], *, use_cursor: bool = False) -> Iterator[Row]:
+def generate_item_rows(items: QuerySet[Item], *, use_cursor: bool) -> Iterator[Row]:
     """`use_cursor` fetches in batches, which bounds the memory but takes more round trips."""
-    values = items.values_list(
+    values = _select_item_values(items)
+    return _convert_item_values(values.iterator() if use_cursor else values)
+
+
+def build_item_row(item_id: UUID) -> Row:
+    return next(_convert_item_values(_select_all_item_values().filter(id=item_id)))
+
+
+def build_product_rows(*, with_quantities: bool) -> list[Row]:
+    stock_rows = _group_stock_rows_by_product() if with_quantities else defaultdict(list)
+    values = Product.objects.order_by(Lower("name")).values_list(
+        _cast_to_text("id"), "name", "category", "unit", "barcode", "pack_size", "photo_id"
+    )
+    return [
+        {
+            "id": product_id,
+            "name": name,
+            "category": category,
+            "unit": unit,
+            "barcode": barcode,
+            "packSize": pack_size,
+            **get_photo_urls(photo_id),
+            "totalQuantity": (
+                sum(row["quantity"] for row in stock_rows[product_id]) if with_quantities else None
+            ),
+            "outlets": stock_rows[product_id],
+        }
+        for product_id, name, category, unit, barcode, pack_size, photo_id in values
+    ]
+
+
+@cache
+def _select_all_item_values() -> QuerySet[Item, Any]:
+    """Built once, since every stock write reads its item. `filter` evaluates a copy."""
+    return _select_item_values(Item.objects.all())
+
+
+def _select_item_values(items: QuerySet[Item]) -> QuerySet[Item, Any]:
+    return items.values_list(
         _cast_to_text("id"),
         _cast_to_text("outlet_id"),
         _cast_to_text("product_id"),
@@ -43,6 +82,9 @@ def generate_item_rows(items: QuerySet[Item], *, use_cursor: bool = False) -> It
         _format_timestamp("last_counted_at"),
         _format_timestamp("updated_at"),
     )
+
+
+def _convert_item_values(values: Iterable[tuple[Any, ...]]) -> Iterator[Row]:
     return (
         {
             "id": item_id,
@@ -75,35 +117,8 @@ def generate_item_rows(items: QuerySet[Item], *, use_cursor: bool = False) -> It
             is_archived,
             last_counted_at,
             updated_at,
-        ) in (values.iterator() if use_cursor else values)
+        ) in values
     )
-
-
-def build_item_row(item_id: UUID) -> Row:
-    return next(generate_item_rows(Item.objects.filter(id=item_id)))
-
-
-def build_product_rows(*, with_quantities: bool) -> list[Row]:
-    stock_rows = _group_stock_rows_by_product() if with_quantities else defaultdict(list)
-    values = Product.objects.order_by(Lower("name")).values_list(
-        _cast_to_text("id"), "name", "category", "unit", "barcode", "pack_size", "photo_id"
-    )
-    return [
-        {
-            "id": product_id,
-            "name": name,
-            "category": category,
-            "unit": unit,
-            "barcode": barcode,
-            "packSize": pack_size,
-            **get_photo_urls(photo_id),
-            "totalQuantity": (
-                sum(row["quantity"] for row in stock_rows[product_id]) if with_quantities else None
-            ),
-            "outlets": stock_rows[product_id],
-        }
-        for product_id, name, category, unit, barcode, pack_size, photo_id in values
-    ]
 
 
 def _group_stock_rows_by_product() -> defaultdict[str, list[Row]]:

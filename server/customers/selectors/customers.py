@@ -1,3 +1,4 @@
+from functools import cache
 from uuid import UUID
 
 from django.db.models import Case, Count, Exists, Max, OuterRef, Q, QuerySet, Sum, Value, When
@@ -31,22 +32,7 @@ def lock_customer(customer_id: UUID) -> Customer:
 
 def get_customer_detail(customer_id: UUID) -> Customer:
     """Return the customer, annotated with visit statistics and `deletion_mode`."""
-    not_voided = Q(visits__voided_at__isnull=True)
-    # Unlike the id, `customer` is in the index, so the visit rows themselves are not read.
-    cross_outlet_count = Count(
-        "visits__customer", filter=not_voided & Q(visits__is_cross_outlet=True)
-    )
-    customers = list_customers().annotate(
-        cross_outlet=GreaterThan(cross_outlet_count, 0),
-        visit_count=Count("visits__customer", filter=not_voided),
-        total_spend_sen=Sum("visits__spend_sen", filter=not_voided, default=0),
-        last_visit_at=Max("visits__occurred_at", filter=not_voided),
-        deletion_mode=Case(
-            When(HAS_HISTORY, then=Value(DeletionMode.ANONYMIZE)),
-            default=Value(DeletionMode.REMOVE),
-        ),
-    )
-    return _get_existing_customer(customers, customer_id)
+    return _get_existing_customer(_build_detail_query(), customer_id)
 
 
 def has_history(customer: Customer) -> bool:
@@ -59,6 +45,26 @@ def list_birthday_customers(*, month: int, first_outlet_id: UUID | None) -> Quer
     if first_outlet_id is None:
         return customers
     return customers.filter(first_outlet_id=first_outlet_id)
+
+
+@cache
+def _build_detail_query() -> QuerySet[Customer]:
+    """Built once, since that takes longer than running it. `get` evaluates a copy."""
+    not_voided = Q(visits__voided_at__isnull=True)
+    # Unlike the id, `customer` is in the index, so the visit rows themselves are not read.
+    cross_outlet_count = Count(
+        "visits__customer", filter=not_voided & Q(visits__is_cross_outlet=True)
+    )
+    return list_customers().annotate(
+        cross_outlet=GreaterThan(cross_outlet_count, 0),
+        visit_count=Count("visits__customer", filter=not_voided),
+        total_spend_sen=Sum("visits__spend_sen", filter=not_voided, default=0),
+        last_visit_at=Max("visits__occurred_at", filter=not_voided),
+        deletion_mode=Case(
+            When(HAS_HISTORY, then=Value(DeletionMode.ANONYMIZE)),
+            default=Value(DeletionMode.REMOVE),
+        ),
+    )
 
 
 def _get_existing_customer(customers: QuerySet[Customer], customer_id: UUID) -> Customer:
