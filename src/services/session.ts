@@ -1,7 +1,7 @@
 /** Starts, restores and ends the session. Ending it erases the caches and keeps the write queue. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { selectOutlet } from '../stores/selectedOutlet';
+import { clearSelectedOutlet } from '../stores/selectedOutlet';
 import { getSession, useSessionStore } from '../stores/session';
 import { api, rethrowUnexpectedError, type StaffProfile } from './api';
 import type { DeviceServices } from './device';
@@ -52,10 +52,10 @@ export async function endSession(
 ): Promise<void> {
   useSessionStore.setState({ session: null, hasExpired });
   closeQueryCache();
-  selectOutlet(null);
   await Promise.all([
     AsyncStorage.removeItem(PROFILE_STORAGE_KEY),
     device.tokenStorage.clear(),
+    clearSelectedOutlet(),
     eraseStoredCaches(),
     device.photos.clearImageCaches(),
   ]);

@@ -20,3 +20,8 @@ export const useSelectedOutletStore = create<SelectedOutletState>()(
 export function selectOutlet(selectedOutletId: string | null): void {
   useSelectedOutletStore.setState({ selectedOutletId });
 }
+
+/** Rejects when the change could not be stored. */
+export async function clearSelectedOutlet(): Promise<void> {
+  await useSelectedOutletStore.setState({ selectedOutletId: null });
+}

@@ -200,6 +200,12 @@ describe('an account', () => {
     expect(getWrites()).toEqual([]);
   });
 
+  test('learns at sign-out that its outlet choice could not be erased', async () => {
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk I/O error'));
+
+    await expect(signOut(app.device)).rejects.toThrow('disk I/O error');
+  });
+
   test('revokes its token when it signs out', async () => {
     await signOut(app.device);
     await jest.advanceTimersByTimeAsync(0);
