@@ -50,7 +50,8 @@ DATABASES = {
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=8),
-    "timeout": 5,
+    # During an outage each request holds a thread this long, and the others queue behind it.
+    "timeout": 2,
     # The pool's reconnect delay doubles until this timeout. With the default of 300 s, requests
     # would fail for minutes after a long outage had ended.
     "reconnect_timeout": 5,
