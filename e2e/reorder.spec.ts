@@ -17,5 +17,5 @@ test('the reorder list is shared as text, in whole packs', async ({ page, arrang
 
   const [title, ...lines] = (await readFile(await (await download).path(), 'utf8')).split('\n');
   expect(title).toMatch(/^Order for Bangsar, /);
-  expect(lines).toEqual(['', '- Tiger Beer 320ml: 48 cans (2 × 24)']);
+  expect(lines).toEqual(['', '- Tiger Beer 320ml: 2 cartons of 24 (48 cans)']);
 });

@@ -108,6 +108,29 @@ test.describe('with a few items', () => {
     await capture('operations-recount');
   });
 
+  test('a transfer that cannot be sent', async ({ page, capture, arrange }) => {
+    const outlet = await arrange.createOutlet('Bangsar');
+    await arrange.createOutlet('Cheras');
+    const tiger = await arrange.createItem(outlet);
+    await signIn(page, await arrange.createWorker(outlet));
+    await openStockAction(page, 'Transfers');
+    await clickButton(page, 'Send stock');
+    await enterLine(page, 'Tiger', 6);
+    await arrange.createMovement(tiger, { type: 'out', reason: 'sale', quantity: 7 });
+    await clickButton(page, 'Review 1 item');
+    await expect(page.getByText('Needs a change')).toBeVisible();
+    await capture('operations-review-shortage');
+
+    await enterLine(page, 'Tiger', 3);
+    await page.getByLabel('Send to').selectOption({ label: 'Cheras' });
+    await page.route('**/transfers', (route) => route.abort());
+    await clickButton(page, 'Send 1 item');
+    await expect(page.getByText('Nothing is saved twice').last()).toBeVisible();
+    await capture('operations-review-locked');
+    await clickButton(page, 'Back');
+    await capture('operations-unfinished');
+  });
+
   test('empty, loading, failed and offline', async ({ page, context, capture, arrange }) => {
     const outlet = await arrange.createOutlet('Bangsar');
     await arrange.createOutlet('Cheras');

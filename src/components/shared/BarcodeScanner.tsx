@@ -14,12 +14,14 @@ import { Text } from './Text';
 
 interface Props {
   onScan: (code: string) => void;
+  /** Turns the camera off and keeps its place in the layout. */
+  isPaused?: boolean;
   /** Sets the height of the camera's picture. */
   style: StyleProp<ViewStyle>;
 }
 
 /** The camera with its aiming frame and torch, or what to do when the camera is not allowed. */
-export function BarcodeScanner({ onScan, style }: Props) {
+export function BarcodeScanner({ onScan, isPaused = false, style }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { scanner, links } = useDevice();
@@ -56,7 +58,7 @@ export function BarcodeScanner({ onScan, style }: Props) {
 
   return (
     <View style={[styles.viewfinder, style]}>
-      {permission.status === 'granted' && (
+      {permission.status === 'granted' && !isPaused && (
         <>
           <scanner.BarcodeCamera
             isTorchOn={isTorchOn}

@@ -190,10 +190,13 @@ export const operations = {
     daysLeft_one: '{{count, number}} day left',
     daysLeft_other: '{{count, number}} days left',
     noSales: 'No recent sales',
-    packs: '{{count, number}} × {{size, number}}',
+    packs_one: 'carton of {{size, number}}',
+    packs_other: 'cartons of {{size, number}}',
     share: 'Share with supplier',
     messageTitle: 'Order for {{outlet}}, {{date}}',
     messageLine: '- {{name}}: {{quantity}}',
-    messagePackLine: '- {{name}}: {{quantity}} ({{packs}})',
+    messagePackLine_one: '- {{name}}: {{count, number}} carton of {{size, number}} ({{quantity}})',
+    messagePackLine_other:
+      '- {{name}}: {{count, number}} cartons of {{size, number}} ({{quantity}})',
   },
 } as const;

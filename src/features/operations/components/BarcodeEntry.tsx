@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TextField } from '../../../components/forms';
@@ -25,12 +25,9 @@ export function BarcodeEntry({ onEnter }: { onEnter: (barcode: string) => void }
 
   return (
     <>
-      {!isKeyboardVisible &&
-        (isFocused ? (
-          <BarcodeScanner onScan={onEnter} style={styles.scanner} />
-        ) : (
-          <View style={styles.scanner} />
-        ))}
+      {!isKeyboardVisible && (
+        <BarcodeScanner isPaused={!isFocused} onScan={onEnter} style={styles.scanner} />
+      )}
       <TextField
         label={t('operations.scan.typeLabel')}
         icon="barcode"

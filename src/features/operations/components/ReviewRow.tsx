@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, Row, RowValue } from '../../../components/shared';
+import { Icon, IconTile, Row, RowValue } from '../../../components/shared';
 import { i18n } from '../../../i18n';
 import type { ColorName } from '../../../theme';
 import { formatInteger, formatSignedInteger } from '../../../utils/numbers';
@@ -34,11 +34,15 @@ export function ReviewRow({ kind, reviewLine, onPress }: Props) {
         )
       }
       trailing={
-        <RowValue
-          value={effect ? formatSignedInteger(figure) : formatInteger(figure)}
-          caption={item && formatUnit(item.unit, Math.abs(figure))}
-          color={chooseColor(effect?.difference ?? 0)}
-        />
+        section === 'matching' ? (
+          <Icon name="check-circle" color="success" />
+        ) : (
+          <RowValue
+            value={effect ? formatSignedInteger(figure) : formatInteger(figure)}
+            caption={item && formatUnit(item.unit, Math.abs(figure))}
+            color={chooseColor(effect?.difference ?? 0)}
+          />
+        )
       }
       onPress={onPress}
     />

@@ -69,7 +69,6 @@ function LineForm({ locator, draft, item, itemId }: Props) {
       await updateDraft(locator, (current) => setLine(current, entry));
       return {};
     },
-    asksBeforeDiscard: false,
   });
 
   const quantity = parseWholeNumber(form.values.quantity);

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 
 import { useToast } from '../../../components/feedback';
-import { StepperField, SubmitArea, useForm } from '../../../components/forms';
+import { SubmitArea, useForm } from '../../../components/forms';
 import { Badge, CardList, DetailScreen, Row, Text } from '../../../components/shared';
 import { useIdempotencyHeaders } from '../../../hooks/useIdempotencyHeaders';
 import { api, type Transfer, type TransferLine } from '../../../services/api';
 import { spacing } from '../../../theme';
-import { formatQuantity, ItemThumbnail } from '../../stock';
+import { formatQuantity, ItemThumbnail, QuantityField } from '../../stock';
 import { TransferLoader, type TransferParams } from '../components/TransferLoader';
 import { runTransferStep } from '../hooks/useTransfers';
 import { buildReceipt, describeRoute, parseReceivedQuantity } from '../utils/transfers';
@@ -110,17 +110,22 @@ function ReceiptRow({ line, value, onChange }: ReceiptRowProps) {
           )
         }
       />
-      <StepperField
-        label={t('operations.transfers.receive.arrived')}
-        value={value}
-        onChange={onChange}
-        error={
-          receivedQuantity === null
-            ? t('operations.transfers.receive.range', { max: line.quantity })
-            : undefined
-        }
-        style={styles.field}
-      />
+      <View style={styles.field}>
+        <QuantityField
+          // The list recycles rows, and the field holds its choice of packs or units.
+          key={line.id}
+          unit={line.unit}
+          packSize={line.packSize}
+          label={t('operations.transfers.receive.arrived')}
+          value={value}
+          onChange={onChange}
+          error={
+            receivedQuantity === null
+              ? t('operations.transfers.receive.range', { max: line.quantity })
+              : undefined
+          }
+        />
+      </View>
     </View>
   );
 }

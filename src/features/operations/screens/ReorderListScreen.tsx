@@ -13,7 +13,7 @@ import { formatInteger } from '../../../utils/numbers';
 import { useOutletNames } from '../../outlets';
 import { formatQuantity, formatUnit, ItemThumbnail } from '../../stock';
 import { useReorderList } from '../hooks/useReorderList';
-import { buildOrderMessage, describeDaysLeft, describePacks } from '../utils/reorder';
+import { buildOrderMessage, describeDaysLeft, getSuggestedPacks } from '../utils/reorder';
 
 export function ReorderListScreen({ route }: StaticScreenProps<{ outletId: string }>) {
   const { outletId } = route.params;
@@ -33,6 +33,7 @@ export function ReorderListScreen({ route }: StaticScreenProps<{ outletId: strin
 
   function renderLine(line: ReorderLine) {
     const { itemId, name, unit, quantity, suggestedQuantity } = line;
+    const packs = getSuggestedPacks(line);
     return (
       <Row
         title={name}
@@ -41,8 +42,10 @@ export function ReorderListScreen({ route }: StaticScreenProps<{ outletId: strin
         trailing={
           <RowValue
             color="primary"
-            value={describePacks(line) ?? formatInteger(suggestedQuantity)}
-            caption={formatUnit(unit, suggestedQuantity)}
+            value={formatInteger(packs?.count ?? suggestedQuantity)}
+            caption={
+              packs ? t('operations.reorder.packs', packs) : formatUnit(unit, suggestedQuantity)
+            }
           />
         }
         onPress={() => navigation.navigate('ItemDetail', { itemId, outletId })}

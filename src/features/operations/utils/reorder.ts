@@ -3,10 +3,10 @@ import type { ReorderLine } from '../../../services/api';
 import { formatDate } from '../../../utils/dateFormat';
 import { formatQuantity } from '../../stock';
 
-/** `2 × 24`, or null for an item without a pack size. */
-export function describePacks({ suggestedPackCount, packSize }: ReorderLine): string | null {
-  if (suggestedPackCount === null || packSize === null) return null;
-  return i18n.t('operations.reorder.packs', { count: suggestedPackCount, size: packSize });
+/** The suggestion in packs, or null for an item that is sold to the shop in single units. */
+export function getSuggestedPacks(line: ReorderLine): { count: number; size: number } | null {
+  const { suggestedPackCount: count, packSize: size } = line;
+  return count === null || size === null || size === 1 ? null : { count, size };
 }
 
 export function describeDaysLeft({ quantity, daysLeft }: ReorderLine): string {
@@ -20,10 +20,10 @@ export function describeDaysLeft({ quantity, daysLeft }: ReorderLine): string {
 export function buildOrderMessage(lines: ReorderLine[], outlet: string, localDate: string): string {
   const title = i18n.t('operations.reorder.messageTitle', { outlet, date: formatDate(localDate) });
   const orderLines = lines.map((line) => {
-    const packs = describePacks(line);
+    const packs = getSuggestedPacks(line);
     const values = { name: line.name, quantity: formatQuantity(line.suggestedQuantity, line.unit) };
     return packs
-      ? i18n.t('operations.reorder.messagePackLine', { ...values, packs })
+      ? i18n.t('operations.reorder.messagePackLine', { ...values, ...packs })
       : i18n.t('operations.reorder.messageLine', values);
   });
   return [title, '', ...orderLines].join('\n');
