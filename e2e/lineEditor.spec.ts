@@ -38,7 +38,7 @@ test('a 30-line delivery in cartons takes at most three taps a line', async ({
   for (const name of names) await arrange.createItem(outlet, { name, packSize: 24 });
   await signIn(page, await arrange.createWorker(outlet));
   await openStockAction(page, 'Receive a delivery');
-  const searchBox = page.getByPlaceholder('Search by name or barcode');
+  const searchBox = page.getByPlaceholder('Name or barcode');
   await searchBox.click();
   const getTapCount = await countTaps(page);
 

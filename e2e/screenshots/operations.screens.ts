@@ -98,7 +98,7 @@ test.describe('with a few items', () => {
     await enterLine(page, 'Kampung', 12);
     await enterLine(page, 'Milo', 10);
     await capture('operations-stock-take');
-    await page.getByPlaceholder('Search by name or barcode').fill('whisky');
+    await page.getByPlaceholder('Name or barcode').fill('whisky');
     await capture('operations-no-match');
     await arrange.createMovement(tiger, { type: 'out', reason: 'sale', quantity: 2 });
     await clickButton(page, 'Review 3 items');

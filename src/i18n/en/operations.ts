@@ -59,7 +59,7 @@ export const operations = {
     tooManyLines: 'A transfer holds up to {{max, number}} items. Remove some and send them next.',
   },
   editor: {
-    search: 'Search by name or barcode',
+    search: 'Name or barcode',
     category: 'Category',
     scanFirst: 'Scan the first item',
     review_one: 'Review {{count, number}} item',
@@ -73,7 +73,7 @@ export const operations = {
     },
     unfinished: {
       title: 'Saving did not finish',
-      hint: 'Finish it to make sure that everything is saved. Nothing is saved twice.',
+      hint: 'The last attempt was cut off, so try again. Nothing is saved twice.',
       action: 'Finish saving',
     },
   },
