@@ -1,5 +1,38 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+
+const FEATURES = readdirSync('src/features');
+
+/** Each layer may import only the layers after it. */
+const LAYERS = ['navigation', 'features', 'components', 'hooks', 'services'];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((upperLayer) => `src/${upperLayer}`),
+}));
+
+const featureZones = FEATURES.flatMap((feature) => [
+  {
+    target: `src/features/${feature}`,
+    from: 'src/features',
+    except: [feature, ...FEATURES.map((other) => `${other}/index.ts`)],
+    message: 'Import another feature through its index.ts.',
+  },
+  {
+    target: ['components', 'hooks', 'utils'].map((name) => `src/features/${feature}/${name}`),
+    from: `src/features/${feature}/screens`,
+  },
+]);
+
+const baseZones = [
+  { target: ['src', 'index.ts'], from: ['dev', 'e2e', 'src/testing'] },
+  {
+    target: ['src/stores', 'src/i18n', 'src/utils', 'src/theme'],
+    from: ['src/navigation', 'src/features', 'src/components', 'src/hooks'],
+  },
+];
 
 module.exports = defineConfig([
   globalIgnores(['server/', '.output/', '**/.expo/', '**/dist/', 'src/services/api/generated/']),
@@ -7,5 +40,16 @@ module.exports = defineConfig([
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['index.ts', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}', '**/testing/**'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, ...featureZones, ...baseZones] },
+      ],
+    },
   },
 ]);
