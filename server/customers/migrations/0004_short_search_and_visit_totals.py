@@ -14,10 +14,11 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        # Not PARALLEL SAFE: starting parallel workers takes longer than the search itself.
         migrations.RunSQL(
             """
             CREATE FUNCTION list_short_substrings(value text) RETURNS text[]
-            LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
+            LANGUAGE plpgsql IMMUTABLE STRICT COST 1000 AS $$
             DECLARE
                 substrings text[] := string_to_array(value, NULL);
             BEGIN
