@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { spacing, type Tone } from '../../theme';
 import { Button } from '../shared/Button';
@@ -15,9 +16,11 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, hint, tone = 'primary', action }: Props) {
+  // After a search with no match, the icon would push the action under a small phone's keyboard.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
-    <View style={styles.container}>
-      <IconTile content={{ icon }} tone={tone} shape="circle" size={80} />
+    <View style={[styles.container, isKeyboardVisible && styles.compact]}>
+      {!isKeyboardVisible && <IconTile content={{ icon }} tone={tone} shape="circle" size={80} />}
       <Text role="heading" variant="heading" style={[styles.text, styles.title]}>
         {title}
       </Text>
@@ -38,6 +41,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxl,
   },
+  compact: { paddingTop: 0 },
   text: { maxWidth: 300, textAlign: 'center' },
   title: { marginTop: spacing.md },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.xl },
