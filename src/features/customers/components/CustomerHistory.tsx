@@ -32,10 +32,10 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
   const getOutletName = useOutletNames();
   const { getVisitOpener, getEntryOpener } = useCorrections(today);
   const [tab, setTab] = useState<HistoryTab>('ledger');
-  const { customerId, isOnServer, pendingVisits, pendingEntries } = view;
+  const { customerId, isOnServer, canFetch, pendingVisits, pendingEntries } = view;
   // Both are fetched, so that either is there if the connection drops.
-  const visits = useVisits(customerId, isOnServer);
-  const ledger = useLedger(customerId, isOnServer);
+  const visits = useVisits(customerId, canFetch);
+  const ledger = useLedger(customerId, canFetch);
 
   const isVisitsTab = tab === 'visits';
   const query = isVisitsTab ? visits : ledger;

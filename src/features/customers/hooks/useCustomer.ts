@@ -25,6 +25,8 @@ export interface CustomerView {
   hasPendingWrites: boolean;
   /** False while the registration waits in the queue. */
   isOnServer: boolean;
+  /** False too while a write is unacknowledged: a response may include it and show it twice. */
+  canFetch: boolean;
   detailQuery: UseQueryResult<CustomerDetail>;
 }
 
@@ -36,7 +38,8 @@ export function useCustomer(routeCustomerId: string): CustomerView {
   const directoryCustomer = useDirectoryStore((state) => state.customersById.get(customerId));
   const registration = findPendingRegistration(writes);
   const isOnServer = registration === undefined;
-  const detailQuery = useCustomerDetail(customerId, isOnServer);
+  const canFetch = isOnServer && !writes.some((write) => write.wasSent);
+  const detailQuery = useCustomerDetail(customerId, canFetch);
 
   const known = directoryCustomer ?? detailQuery.data ?? registration;
   const pending = known && applyPendingWrites(known, writes, pointsPerRinggit);
@@ -50,6 +53,7 @@ export function useCustomer(routeCustomerId: string): CustomerView {
     pendingEntries: pending?.entries ?? [],
     hasPendingWrites: writes.length > 0,
     isOnServer,
+    canFetch,
     detailQuery,
   };
 }
