@@ -15,71 +15,78 @@ interface Props {
     onChange: (value: string) => void;
     error?: string;
   };
-  focusedField: 'phone' | 'name';
-  hasPhone?: boolean;
+  autoFocus?: boolean;
 }
 
-/** Phone, birthday and name. */
-export function CustomerFields({ bindField, focusedField, hasPhone = true }: Props) {
+export function PhoneField({ bindField, autoFocus }: Props) {
   const { t } = useTranslation();
-  const { error: birthdayError, ...dayProps } = bindField('day');
+  return (
+    <TextField
+      {...bindField('phone')}
+      label={t('customers.fields.phone')}
+      hint={t('customers.fields.phoneExample')}
+      icon="phone-outline"
+      inputMode="tel"
+      autoComplete="off"
+      autoFocus={autoFocus}
+    />
+  );
+}
+
+export function NameField({ bindField, autoFocus }: Props) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      {...bindField('name')}
+      label={t('customers.fields.name')}
+      icon="account-outline"
+      autoCapitalize="words"
+      autoComplete="off"
+      autoCorrect={false}
+      autoFocus={autoFocus}
+    />
+  );
+}
+
+export function BirthdayField({ bindField, autoFocus }: Props) {
+  const { t } = useTranslation();
+  const { error, ...dayProps } = bindField('day');
   const monthOptions = [
     { value: '', label: t('customers.fields.chooseMonth') },
     ...MONTHS.map((month) => ({ value: String(month), label: getMonthName(month) })),
   ];
 
   return (
-    <>
-      {hasPhone && (
+    <View role="group" aria-label={t('customers.fields.birthday')} style={styles.birthday}>
+      <Text variant="bodyStrong">{t('customers.fields.birthday')}</Text>
+      <View style={styles.parts}>
         <TextField
-          {...bindField('phone')}
-          label={t('customers.fields.phone')}
-          hint={t('customers.fields.phoneExample')}
-          icon="phone-outline"
-          inputMode="tel"
-          autoComplete="off"
-          autoFocus={focusedField === 'phone'}
+          {...dayProps}
+          label={t('customers.fields.day')}
+          inputMode="numeric"
+          autoFocus={autoFocus}
+          style={styles.day}
         />
-      )}
-      <TextField
-        {...bindField('name')}
-        label={t('customers.fields.name')}
-        icon="account-outline"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        autoFocus={focusedField === 'name'}
-      />
-      <View role="group" aria-label={t('customers.fields.birthday')} style={styles.birthday}>
-        <Text variant="bodyStrong">{t('customers.fields.birthday')}</Text>
-        <View style={styles.parts}>
-          <TextField
-            {...dayProps}
-            label={t('customers.fields.day')}
-            inputMode="numeric"
-            style={styles.day}
-          />
-          <SelectField
-            {...bindField('month')}
-            label={t('customers.fields.month')}
-            options={monthOptions}
-            style={styles.month}
-          />
-          <TextField
-            {...bindField('year')}
-            label={t('customers.fields.year')}
-            placeholder={t('customers.fields.optional')}
-            inputMode="numeric"
-            style={styles.year}
-          />
-        </View>
-        {birthdayError ? (
-          <Text role="alert" variant="small" color="danger">
-            {birthdayError}
-          </Text>
-        ) : null}
+        <SelectField
+          {...bindField('month')}
+          label={t('customers.fields.month')}
+          options={monthOptions}
+          style={styles.month}
+        />
+        <TextField
+          {...bindField('year')}
+          label={t('customers.fields.year')}
+          placeholder={t('customers.fields.optional')}
+          inputMode="numeric"
+          style={styles.year}
+        />
       </View>
-    </>
+      {error ? (
+        <Text role="alert" variant="small" color="danger">
+          {error}
+        </Text>
+      ) : null}
+    </View>
   );
 }
 

@@ -7,7 +7,7 @@ import { useIdempotencyHeaders } from '../../../hooks/useIdempotencyHeaders';
 import { api } from '../../../services/api';
 import { useIsAdmin } from '../../../stores/session';
 import { formatPhone } from '../../../utils/phone';
-import { CustomerFields } from '../components/CustomerFields';
+import { BirthdayField, NameField, PhoneField } from '../components/CustomerFields';
 import type { CustomerSummary } from '../directory/directory';
 import { cacheEditedCustomer } from '../hooks/customerCache';
 import {
@@ -46,7 +46,9 @@ export function EditCustomerScreen({ route }: StaticScreenProps<{ customer: Cust
       footer={<SubmitArea form={form} submitLabel={t('common.save')} isOnlineOnly />}
     >
       <ScrollBody>
-        <CustomerFields bindField={form.bindField} focusedField="name" hasPhone={isAdmin} />
+        <NameField bindField={form.bindField} autoFocus />
+        <BirthdayField bindField={form.bindField} />
+        {isAdmin && <PhoneField bindField={form.bindField} />}
         <CheckboxField
           {...form.bindField('marketingOptOut')}
           label={t('customers.edit.optOut')}

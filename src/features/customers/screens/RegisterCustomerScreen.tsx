@@ -8,8 +8,9 @@ import { DetailScreen, ScrollBody } from '../../../components/shared';
 import { useInitialWrite } from '../../../hooks/useQueuedWrites';
 import { submitWrite } from '../../../services/offline';
 import { getIsOnline } from '../../../stores/connectivity';
+import { normalizePhone } from '../../../utils/phone';
 import { OutletField, outletRule, useOutletNames, useOutletScope } from '../../outlets';
-import { CustomerFields } from '../components/CustomerFields';
+import { BirthdayField, NameField, PhoneField } from '../components/CustomerFields';
 import { PrivacyNotice } from '../components/PrivacyNotice';
 import { useDirectoryStore } from '../directory/directoryStore';
 import { useWritesByCustomerId } from '../hooks/usePendingWrites';
@@ -33,6 +34,7 @@ export function RegisterCustomerScreen({ route }: Props) {
   const getOutletName = useOutletNames();
   const writesByCustomerId = useWritesByCustomerId();
   const initialOutletId = failedBody?.outletId ?? outlet?.id ?? '';
+  const hasSearchedPhone = normalizePhone(searchedValues.phone ?? '') !== null;
 
   /** Online, the server decides: the directory's customer may have been deleted since. */
   function findKnownId(phone: string): string | undefined {
@@ -82,8 +84,10 @@ export function RegisterCustomerScreen({ route }: Props) {
       footer={<SubmitArea form={form} submitLabel={t('customers.register.title')} />}
     >
       <ScrollBody>
-        <CustomerFields bindField={form.bindField} focusedField="phone" />
+        <PhoneField bindField={form.bindField} autoFocus={!hasSearchedPhone} />
+        <BirthdayField bindField={form.bindField} autoFocus={hasSearchedPhone} />
         {initialOutletId === '' && <OutletField {...form.bindField('outletId')} />}
+        <NameField bindField={form.bindField} />
         <PrivacyNotice />
       </ScrollBody>
     </DetailScreen>
