@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 /** Lets validation, storage and mocked requests finish inside act(). */
 export async function flushUpdates(): Promise<void> {
@@ -25,5 +26,12 @@ async function waitForTabTransition(): Promise<void> {
 
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}
+
+export async function changeAppState(state: AppStateStatus): Promise<void> {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  act(() => calls.forEach(([event, listener]) => event === 'change' && listener(state)));
+  await flushUpdates();
   await flushUpdates();
 }

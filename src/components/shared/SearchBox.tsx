@@ -13,6 +13,7 @@ interface Props {
   onChangeText: (text: string) => void;
   onSubmit?: () => void;
   inputMode?: 'search' | 'tel';
+  autoFocus?: boolean;
   /** A button at the right end, shown while the box is empty. */
   action?: ReactNode;
   ref?: Ref<TextInput>;
@@ -24,6 +25,7 @@ export function SearchBox({
   onChangeText,
   onSubmit,
   inputMode,
+  autoFocus,
   action,
   ref,
 }: Props) {
@@ -47,6 +49,7 @@ export function SearchBox({
       onChangeText={onChangeText}
       onSubmitEditing={onSubmit}
       inputMode={inputMode}
+      autoFocus={autoFocus}
       // The next search then replaces the last one without a tap on Clear.
       selectTextOnFocus
       autoCorrect={false}

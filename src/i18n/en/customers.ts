@@ -1,13 +1,15 @@
 export const customers = {
   list: {
     search: 'Phone number or name',
+    typeLetters: 'Switch to letters',
+    typeDigits: 'Switch to digits',
     recent: 'Recent',
     matches: 'Matches',
     register: 'Register',
     emptyTitle: 'No customers yet',
     emptyHint: 'Register a customer with a phone number and a birthday to start their points.',
     noMatchTitle: 'No customer matches “{{query}}”',
-    noMatchHint: 'Check the spelling, or register them now.',
+    noMatchHint: 'Check what you typed, or register them now.',
     noMatchOfflineHint:
       'Only the customers saved on this phone were searched. You can register them now: a known number is never added twice.',
   },
@@ -55,6 +57,7 @@ export const customers = {
     points_other: 'points',
     homeOutlet: 'Home outlet: {{outlet}}',
     birthday: 'Birthday: {{date}}',
+    birthdayToday: 'Birthday today',
     crossOutlet: 'Cross-outlet',
     optedOut: 'No offers',
     visitCount: 'Visits',

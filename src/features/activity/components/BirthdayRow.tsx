@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { Badge, Icon, IconButton, IconTile, Text, Touchable } from '../../../components/shared';
 import type { Customer } from '../../../services/api';
 import { createThemedStyles, radius, spacing, useTheme } from '../../../theme';
+import { countDaysUntilBirthday } from '../../../utils/birthday';
 import { joinDetails } from '../../../utils/text';
 import { getCustomerDisplayName } from '../../customers';
 import { useBirthdayContact } from '../hooks/useBirthdayContact';
-import { countDaysUntilBirthday, describeBirthday } from '../utils/birthdays';
+import { describeBirthday } from '../utils/birthdays';
 
 const TILE_SIZE = 44;
 

@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import type { Activity, Customer } from '../../../services/api';
 import { createFakeDevice } from '../../../testing/fakeDevice';
-import { flushUpdates, press } from '../../../testing/interactions';
+import { changeAppState, flushUpdates, press } from '../../../testing/interactions';
 import { buildErrorReply, buildListReply } from '../../../testing/mockApi';
 import { mockBackend } from '../../../testing/mockBackend';
 import { BANGSAR, WORKER } from '../../../testing/records';
@@ -57,13 +56,6 @@ function setTime(instant: string) {
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse(instant));
 }
 
-async function returnToForeground() {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() => calls.forEach(([event, listener]) => event === 'change' && listener('active')));
-  await flushUpdates();
-  await flushUpdates();
-}
-
 beforeEach(() => setTime('2027-02-28T15:59:59Z'));
 
 test('a tile counts customers, and its caption their events and points', async () => {
@@ -79,7 +71,7 @@ test('the date rolls over at midnight in Kuala Lumpur', async () => {
   await openActivity();
 
   setTime('2027-02-28T16:00:00Z');
-  await returnToForeground();
+  await changeAppState('active');
 
   expect(screen.getByText('Today, 1 Mar')).toBeOnTheScreen();
   expect(server.getRequests('GET /activity').at(-1)?.query.date).toBe('2027-03-01');
@@ -91,7 +83,7 @@ test('a past date stays selected at midnight', async () => {
   await press('Previous day');
 
   setTime('2027-02-28T16:00:00Z');
-  await returnToForeground();
+  await changeAppState('active');
 
   expect(screen.getByText('27 Feb 2027')).toBeOnTheScreen();
 });

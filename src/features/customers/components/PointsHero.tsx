@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, type IconName } from '../../../components/shared';
+import { Badge, Icon, Text, type IconName } from '../../../components/shared';
+import { useToday } from '../../../hooks/useToday';
+import type { Birthday } from '../../../services/api';
 import { createThemedStyles, radius, spacing } from '../../../theme';
+import { countDaysUntilBirthday } from '../../../utils/birthday';
 import { formatDayMonth } from '../../../utils/dateFormat';
 import { formatInteger } from '../../../utils/numbers';
 import { useOutletNames } from '../../outlets';
@@ -22,7 +25,6 @@ export function PointsHero({ customer, isCrossOutlet, isPending }: Props) {
   const styles = useStyles();
   const outlet = useOutletNames()(customer.firstOutletId);
   const count = customer.pointsBalance;
-  const date = customer.birthday && formatDayMonth(customer.birthday);
 
   return (
     <View style={styles.hero}>
@@ -48,13 +50,7 @@ export function PointsHero({ customer, isCrossOutlet, isPending }: Props) {
       </View>
       <View style={styles.chips}>
         <HeroChip icon="home" text={outlet} label={t('customers.detail.homeOutlet', { outlet })} />
-        {date && (
-          <HeroChip
-            icon="cake-variant"
-            text={date}
-            label={t('customers.detail.birthday', { date })}
-          />
-        )}
+        {customer.birthday && <BirthdayChip birthday={customer.birthday} />}
         {isCrossOutlet && (
           <HeroChip icon="swap-horizontal" text={t('customers.detail.crossOutlet')} />
         )}
@@ -64,6 +60,18 @@ export function PointsHero({ customer, isCrossOutlet, isPending }: Props) {
         {isPending && <HeroChip icon="clock-outline" text={t('common.pending')} />}
       </View>
     </View>
+  );
+}
+
+function BirthdayChip({ birthday }: { birthday: Birthday }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  if (countDaysUntilBirthday(birthday, today) === 0) {
+    return <Badge icon="cake-variant" tone="warning" label={t('customers.detail.birthdayToday')} />;
+  }
+  const date = formatDayMonth(birthday);
+  return (
+    <HeroChip icon="cake-variant" text={date} label={t('customers.detail.birthday', { date })} />
   );
 }
 
@@ -83,7 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   hero: { gap: spacing.xs, paddingBottom: spacing.sm },
   watermark: { position: 'absolute', right: -36, top: -28, pointerEvents: 'none' },
   balance: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',

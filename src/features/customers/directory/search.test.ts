@@ -46,3 +46,14 @@ test.each(['', '+'])('%j matches everybody', (query) => {
 test('the search stops at the limit', () => {
   expect(findIds('01', 2)).toEqual(['siti', 'chen']);
 });
+
+test('a phone that ends in the digits precedes a more recent one that only contains them', () => {
+  const customers = [
+    buildDirectoryCustomer({ id: 'contains', phone: '+60126789000' }),
+    buildDirectoryCustomer({ id: 'ends', phone: '+60123456789' }),
+  ];
+
+  const matches = searchCustomers(customers, '6789', 50);
+
+  expect(matches.map(({ id }) => id)).toEqual(['ends', 'contains']);
+});

@@ -11,20 +11,38 @@ export function searchCustomers<Row extends CustomerSummary>(
   query: string,
   limit: number,
 ): Row[] {
-  const isMatch = isPhoneQuery(query) ? buildPhoneMatcher(query) : buildNameMatcher(query);
-  const matches: Row[] = [];
-  for (const customer of customers) {
-    if (matches.length === limit) break;
-    if (isMatch(customer)) matches.push(customer);
-  }
-  return matches;
+  return isPhoneQuery(query)
+    ? searchByPhone(customers, query, limit)
+    : takeMatches(customers, buildNameMatcher(query), limit);
 }
 
-function buildPhoneMatcher(query: string): (customer: CustomerSummary) => boolean {
+/** Staff ask for the last digits, so the phones that end in the query come first. */
+function searchByPhone<Row extends CustomerSummary>(
+  customers: readonly Row[],
+  query: string,
+  limit: number,
+): Row[] {
   // Malaysia's country code ends in 0, so a national number is a substring of its E.164 form.
   const digits = extractDigits(query);
   const wholeNumber = normalizePhone(query);
-  return ({ phone }) => phone.includes(digits) || phone === wholeNumber;
+  const isSuffixMatch = ({ phone }: Row) => phone.endsWith(digits) || phone === wholeNumber;
+  const isInnerMatch = (customer: Row) =>
+    customer.phone.includes(digits) && !isSuffixMatch(customer);
+  const suffixMatches = takeMatches(customers, isSuffixMatch, limit);
+  return [...suffixMatches, ...takeMatches(customers, isInnerMatch, limit - suffixMatches.length)];
+}
+
+function takeMatches<Row>(
+  rows: readonly Row[],
+  isMatch: (row: Row) => boolean,
+  limit: number,
+): Row[] {
+  const matches: Row[] = [];
+  for (const row of rows) {
+    if (matches.length === limit) break;
+    if (isMatch(row)) matches.push(row);
+  }
+  return matches;
 }
 
 function buildNameMatcher(query: string): (customer: CustomerSummary) => boolean {

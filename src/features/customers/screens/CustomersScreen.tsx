@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SearchBox } from '../../../components/shared';
 import { TabScreen } from '../../outlets';
 import { CustomerList } from '../components/CustomerList';
+import { CustomerSearchBox } from '../components/CustomerSearchBox';
 
 export function CustomersScreen() {
   const { t } = useTranslation();
@@ -11,9 +11,7 @@ export function CustomersScreen() {
   return (
     <TabScreen
       title={t('common.tabs.customers')}
-      toolbar={
-        <SearchBox placeholder={t('customers.list.search')} value={query} onChangeText={setQuery} />
-      }
+      toolbar={<CustomerSearchBox value={query} onChangeText={setQuery} />}
     >
       <CustomerList query={query.trim()} />
     </TabScreen>

@@ -6,6 +6,7 @@ import { askConfirmation } from '../../../components/feedback';
 import { FormSheet, TextField, useForm } from '../../../components/forms';
 import { useIdempotencyHeaders } from '../../../hooks/useIdempotencyHeaders';
 import { api, type PointsEntry } from '../../../services/api';
+import { joinDetails } from '../../../utils/text';
 import { buildOptionalTextRule, MAX_NOTE_LENGTH } from '../../../utils/validation';
 import { BalancePreview } from '../components/BalancePreview';
 import { cacheCorrectedBalance } from '../hooks/customerCache';
@@ -43,7 +44,10 @@ export function ReverseEntrySheet({ route }: StaticScreenProps<{ entry: PointsEn
   return (
     <FormSheet
       title={t(`customers.reverse.${type}`)}
-      subtitle={customer && getCustomerDisplayName(customer)}
+      subtitle={joinDetails(
+        customer && getCustomerDisplayName(customer),
+        t('customers.pointCount', { count: Math.abs(entry.points) }),
+      )}
       form={form}
       submitLabel={t(`customers.reverse.${type}`)}
       submitTone="danger"

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getToday } from '../../../hooks/useToday';
 import { queryClient } from '../../../services/offline';
 import { signOut } from '../../../services/session';
 import {
@@ -11,11 +12,12 @@ import {
   CUSTOMER_ID,
   toDirectoryRow,
 } from '../../../testing/customerRecords';
-import { fillField, flushUpdates, press } from '../../../testing/interactions';
+import { changeAppState, fillField, flushUpdates, press } from '../../../testing/interactions';
 import { buildErrorReply, buildListReply, type MockReply } from '../../../testing/mockApi';
 import { mockBackend } from '../../../testing/mockBackend';
 import { CHERAS, SETTINGS, WORKER } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
+import { splitDate } from '../../../utils/calendar';
 
 const CUSTOMER_PATH = `/customers/${CUSTOMER_ID}`;
 const LOG_VISIT = `POST ${CUSTOMER_PATH}/visits`;
@@ -50,6 +52,52 @@ async function typeSpend(amount: string) {
   await press('Log visit + spend');
   await fillField('Amount spent', amount);
 }
+
+describe('the search box', () => {
+  const getSearchBox = () => screen.getByPlaceholderText('Phone number or name');
+
+  beforeEach(async () => {
+    mockCustomerBackend();
+    await renderApp(WORKER);
+    await press('Customers', 'tab');
+  });
+
+  test('uses the phone pad', () => {
+    expect(getSearchBox().props).toMatchObject({ inputMode: 'tel', autoFocus: false });
+  });
+
+  test('opens the letter keyboard on request', async () => {
+    await press('Switch to letters');
+
+    expect(getSearchBox().props).toMatchObject({ inputMode: 'search', autoFocus: true });
+  });
+});
+
+describe('registering from a search with no match', () => {
+  test.each([
+    ['0198773052', 'Day'],
+    ['3052', 'Phone number'],
+  ])('%s focuses the field "%s"', async (query, label) => {
+    mockCustomerBackend();
+    await renderApp(WORKER);
+    await press('Customers', 'tab');
+    fireEvent.changeText(screen.getByPlaceholderText('Phone number or name'), query);
+
+    await press('Register customer');
+
+    expect(screen.getByLabelText(label).props).toMatchObject({ autoFocus: true });
+  });
+});
+
+test("the customer's screen marks a birthday that is today", async () => {
+  const { day, month } = splitDate(getToday());
+  const detail = buildCustomerDetail({ birthday: { day, month, year: null } });
+  mockCustomerBackend().on(`GET ${CUSTOMER_PATH}`, { body: detail });
+
+  await openCustomer();
+
+  expect(await screen.findByText('Birthday today')).toBeOnTheScreen();
+});
 
 describe('logging a visit', () => {
   test.each([
@@ -120,6 +168,21 @@ describe('logging a visit', () => {
     expect(screen.getByLabelText('Balance: 65 points')).toBeOnTheScreen();
     expect(screen.getAllByText('Earned · RM20.00')).toHaveLength(1);
   });
+
+  test('a visit whose reply was lost shows once when no history was cached', async () => {
+    const server = mockCustomerBackend();
+    server.on(`GET ${CUSTOMER_PATH}/points`, buildErrorReply(500, 'server_error'));
+    await typeSpend('20');
+    const savedEntry = buildPointsEntry({ id: 'entry-2', spendSen: 2000, balanceAfter: 65 });
+    server.on(LOG_VISIT, 'networkError');
+    await press('Log RM20.00');
+    server.on(`GET ${CUSTOMER_PATH}/points`, buildListReply([savedEntry, buildPointsEntry()]));
+
+    await act(() => queryClient.refetchQueries({ type: 'active' }));
+    await flushUpdates();
+
+    expect(screen.getAllByText('Earned · RM20.00')).toHaveLength(1);
+  });
 });
 
 describe("a worker's actions", () => {
@@ -155,6 +218,19 @@ describe('the directory', () => {
     await press('Customers', 'tab');
 
     expect(await screen.findByLabelText('95 points')).toBeOnTheScreen();
+    expect(server.getRequests(GET_DIRECTORY).map(({ query }) => query)).toEqual([
+      {},
+      { since: 'cursor-1' },
+    ]);
+  });
+
+  test('returning to the foreground requests the changes from any tab', async () => {
+    const server = mockCustomerBackend();
+    await renderApp(WORKER);
+    await changeAppState('background');
+
+    await changeAppState('active');
+
     expect(server.getRequests(GET_DIRECTORY).map(({ query }) => query)).toEqual([
       {},
       { since: 'cursor-1' },
