@@ -1,6 +1,7 @@
 import * as sdk from '../src/services/api/generated';
 import { ADMIN, expect, signIn, test } from './support';
 import {
+  arrangeCounter,
   chooseMenuAction,
   expectBalance,
   getButton,
@@ -41,9 +42,8 @@ test('a search finds a customer whom another outlet has just registered', async 
 });
 
 test('a visit whose reply is lost counts once', async ({ page, arrange, adminClient }) => {
-  const outlet = await arrange.createOutlet();
-  const customer = await arrange.registerCustomer(outlet);
-  await signInAndOpenCustomer(page, await arrange.createWorker(outlet));
+  const { worker, customer } = await arrangeCounter(arrange);
+  await signInAndOpenCustomer(page, worker);
   await expect(page.getByText('No points yet')).toBeVisible();
   let postCount = 0;
   await page.route('**/customers/*/visits', async (route) => {
@@ -97,8 +97,7 @@ test('a visit under "All outlets" asks for its outlet', async ({ page, arrange }
 });
 
 test('an admin removes points with a reason', async ({ page, arrange }) => {
-  const outlet = await arrange.createOutlet();
-  await arrange.logVisit(await arrange.registerCustomer(outlet), outlet);
+  await arrangeCounter(arrange, { spendSen: 4590 });
   await signInAndOpenCustomer(page, ADMIN);
 
   await getButton(page, 'Adjust').click();
@@ -115,9 +114,8 @@ test('correcting RM459.00 to RM45.90 leaves 45 points and three entries', async 
   page,
   arrange,
 }) => {
-  const outlet = await arrange.createOutlet();
-  await arrange.logVisit(await arrange.registerCustomer(outlet), outlet, { spendSen: 45_900 });
-  await signInAndOpenCustomer(page, await arrange.createWorker(outlet));
+  const { worker } = await arrangeCounter(arrange, { spendSen: 45_900 });
+  await signInAndOpenCustomer(page, worker);
 
   await getButton(page, /Earned · RM459\.00/).click();
   await page.getByLabel('Correct amount spent').fill('45.90');
@@ -129,8 +127,7 @@ test('correcting RM459.00 to RM45.90 leaves 45 points and three entries', async 
 });
 
 test("an admin's void covers the points that were already used", async ({ page, arrange }) => {
-  const outlet = await arrange.createOutlet();
-  await arrange.logVisit(await arrange.registerCustomer(outlet), outlet);
+  await arrangeCounter(arrange, { spendSen: 4590 });
   await signInAndOpenCustomer(page, ADMIN);
   await redeemPoints(page, 40);
   await page.getByRole('radio', { name: 'Visits' }).click();
@@ -147,9 +144,8 @@ test("an admin's void covers the points that were already used", async ({ page, 
 });
 
 test("a worker reverses today's redemption", async ({ page, arrange }) => {
-  const outlet = await arrange.createOutlet();
-  await arrange.logVisit(await arrange.registerCustomer(outlet), outlet);
-  await signInAndOpenCustomer(page, await arrange.createWorker(outlet));
+  const { worker } = await arrangeCounter(arrange, { spendSen: 4590 });
+  await signInAndOpenCustomer(page, worker);
   await redeemPoints(page, 20);
 
   await getButton(page, /^Redeemed/).click();
@@ -161,9 +157,8 @@ test("a worker reverses today's redemption", async ({ page, arrange }) => {
 });
 
 test("a worker edits a customer's name and opt-out", async ({ page, arrange }) => {
-  const outlet = await arrange.createOutlet();
-  await arrange.registerCustomer(outlet);
-  await signInAndOpenCustomer(page, await arrange.createWorker(outlet));
+  const { worker } = await arrangeCounter(arrange);
+  await signInAndOpenCustomer(page, worker);
 
   await chooseMenuAction(page, 'Edit customer');
   await page.getByLabel('Name (optional)').fill('Tan Wei Jie');
@@ -175,8 +170,7 @@ test("a worker edits a customer's name and opt-out", async ({ page, arrange }) =
 });
 
 test("an admin cannot give a customer another customer's phone", async ({ page, arrange }) => {
-  const outlet = await arrange.createOutlet();
-  await arrange.registerCustomer(outlet);
+  const { outlet } = await arrangeCounter(arrange);
   await arrange.registerCustomer(outlet);
   await signInAndOpenCustomer(page, ADMIN);
 
@@ -191,8 +185,7 @@ test("an anonymised customer's number registers anew with no history", async ({
   page,
   arrange,
 }) => {
-  const outlet = await arrange.createOutlet();
-  await arrange.logVisit(await arrange.registerCustomer(outlet), outlet);
+  await arrangeCounter(arrange, { spendSen: 4590 });
   await signInAndOpenCustomer(page, ADMIN);
 
   await chooseMenuAction(page, 'Delete customer');
@@ -210,9 +203,8 @@ test("a customer deleted elsewhere leaves the phone's storage", async ({
   arrange,
   adminClient,
 }) => {
-  const outlet = await arrange.createOutlet();
-  const customer = await arrange.registerCustomer(outlet, { name: 'Aisyah Rahman' });
-  await signInAndOpenCustomer(page, await arrange.createWorker(outlet));
+  const { worker, customer } = await arrangeCounter(arrange, { name: 'Aisyah Rahman' });
+  await signInAndOpenCustomer(page, worker);
   await expect(page.getByText('No points yet')).toBeVisible();
   await waitForStoredDirectory(page);
 

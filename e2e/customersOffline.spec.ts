@@ -3,6 +3,7 @@ import type { BrowserContext, Page } from '@playwright/test';
 import * as sdk from '../src/services/api/generated';
 import { ADMIN, expect, signIn, test } from './support';
 import {
+  arrangeCounter,
   expectBalance,
   getButton,
   logVisit,
@@ -29,9 +30,7 @@ test('a visit, a redemption and an adjustment work from an offline cold start', 
   arrange,
   adminClient,
 }) => {
-  const outlet = await arrange.createOutlet();
-  const customer = await arrange.registerCustomer(outlet);
-  await arrange.logVisit(customer, outlet);
+  const { customer } = await arrangeCounter(arrange, { spendSen: 4590 });
   await startOffline(page, context, ADMIN);
 
   await openCustomer(page);
@@ -60,9 +59,8 @@ test('an offline redemption is limited to the balance as of the last sync', asyn
   context,
   arrange,
 }) => {
-  const outlet = await arrange.createOutlet();
-  await arrange.logVisit(await arrange.registerCustomer(outlet), outlet);
-  await startOffline(page, context, await arrange.createWorker(outlet));
+  const { worker } = await arrangeCounter(arrange, { spendSen: 4590 });
+  await startOffline(page, context, worker);
   await openCustomer(page);
 
   await redeemPoints(page, 50);
@@ -99,9 +97,8 @@ test('registering a phone that the directory holds opens that customer offline',
   context,
   arrange,
 }) => {
-  const outlet = await arrange.createOutlet();
-  await arrange.registerCustomer(outlet, { name: 'Aisyah Rahman' });
-  await startOffline(page, context, await arrange.createWorker(outlet));
+  const { worker } = await arrangeCounter(arrange, { name: 'Aisyah Rahman' });
+  await startOffline(page, context, worker);
   await openCustomersTab(page);
 
   await getButton(page, 'Register').click();
@@ -146,10 +143,8 @@ test('an offline redemption that the server refuses is corrected from Failed syn
   arrange,
   adminClient,
 }) => {
-  const outlet = await arrange.createOutlet();
-  const customer = await arrange.registerCustomer(outlet);
-  await arrange.logVisit(customer, outlet);
-  await startOffline(page, context, await arrange.createWorker(outlet));
+  const { outlet, worker, customer } = await arrangeCounter(arrange, { spendSen: 4590 });
+  await startOffline(page, context, worker);
   await openCustomer(page);
   await redeemPoints(page, 40);
   await expectBalance(page, 5);

@@ -1,6 +1,7 @@
 import { getCustomer, listPointsEntries, searchCustomers } from '../../src/services/api/generated';
 import { expect, signIn, test } from '../support';
 import {
+  arrangeCounter,
   expectBalance,
   getButton,
   logVisit,
@@ -42,9 +43,8 @@ test('acceptance check 5: registering a known phone opens the existing customer'
   arrange,
   adminClient,
 }) => {
-  const outlet = await arrange.createOutlet();
-  await arrange.registerCustomer(outlet, { name: 'Aisyah Rahman' });
-  await signIn(page, await arrange.createWorker(outlet));
+  const { worker } = await arrangeCounter(arrange, { name: 'Aisyah Rahman' });
+  await signIn(page, worker);
   await openCustomersTab(page);
 
   await getButton(page, 'Register').click();
@@ -61,9 +61,8 @@ test('acceptance check 6: a visit of RM45.90 earns 45 points', async ({
   arrange,
   adminClient,
 }) => {
-  const outlet = await arrange.createOutlet();
-  const customer = await arrange.registerCustomer(outlet);
-  await signInAndOpenCustomer(page, await arrange.createWorker(outlet));
+  const { worker, customer } = await arrangeCounter(arrange);
+  await signInAndOpenCustomer(page, worker);
 
   await logVisit(page, '45.90');
 
@@ -81,10 +80,8 @@ test('acceptance check 7: 45 points cover a redemption of 20 but not of 50', asy
   arrange,
   adminClient,
 }) => {
-  const outlet = await arrange.createOutlet();
-  const customer = await arrange.registerCustomer(outlet);
-  await arrange.logVisit(customer, outlet);
-  await signInAndOpenCustomer(page, await arrange.createWorker(outlet));
+  const { worker, customer } = await arrangeCounter(arrange, { spendSen: 4590 });
+  await signInAndOpenCustomer(page, worker);
 
   await redeemPoints(page, 50);
   await expect(page.getByText('Not enough points. The balance is 45.')).toBeVisible();

@@ -1,10 +1,13 @@
+import { deleteCustomer } from '../../src/services/api/generated';
 import { ADMIN, DEMO_WORKERS, expect, signIn } from '../support';
 import {
+  arrangeCounter,
   chooseMenuAction,
   getButton,
   logVisit,
   openCustomer,
   openCustomersTab,
+  redeemPoints,
   searchCustomers,
   signInAndOpenCustomer,
   waitForStoredDirectory,
@@ -12,6 +15,8 @@ import {
 import { test } from '../support/screenshotFixtures';
 
 const CUSTOMER_READS = /\/customers\/(directory|search)/;
+const DETAIL_READS = /\/customers\/[\da-f-]{36}/;
+const SERVER_ERROR = { status: 500, json: { code: 'server_error', message: '', details: {} } };
 
 test('customer list and registration', async ({ page, capture }) => {
   await signIn(page, DEMO_WORKERS.bangsar);
@@ -43,6 +48,10 @@ test("a worker's customer screen", async ({ page, capture }) => {
   await getButton(page, 'Log visit + spend').click();
   await page.getByLabel('Amount spent').fill('32.50');
   await capture('customers-log-visit');
+
+  await page.getByLabel('Amount spent').fill('3250');
+  await getButton(page, 'Log RM3,250.00').click();
+  await capture('customers-log-visit-unusual');
 });
 
 test("an admin's corrections", async ({ page, capture }) => {
@@ -60,6 +69,7 @@ test("an admin's corrections", async ({ page, capture }) => {
   await capture('customers-correct-visit');
   await getButton(page, 'Correct to RM12.30').click();
   await expect(page.getByText(/^Visit voided/)).toBeVisible();
+  await expect(page.getByText('Visit corrected to RM12.30')).toBeInViewport();
   await expect(page.getByText('Visit corrected to RM12.30')).not.toBeInViewport({
     timeout: 10_000,
   });
@@ -110,10 +120,7 @@ test.describe('without demo data', () => {
     const readsReleased = new Promise<void>((resolve) => (releaseReads = resolve));
     await page.route(CUSTOMER_READS, async (route) => {
       await readsReleased;
-      await route.fulfill({
-        status: 500,
-        json: { code: 'server_error', message: '', details: {} },
-      });
+      await route.fulfill(SERVER_ERROR);
     });
     await signIn(page, worker);
     await openCustomersTab(page);
@@ -132,6 +139,46 @@ test.describe('without demo data', () => {
     await context.setOffline(false);
     await expect(page.getByText('No customers yet')).toBeVisible();
     await capture('customers-empty');
+  });
+
+  test('a customer without history', async ({ page, arrange, capture }) => {
+    const { worker } = await arrangeCounter(arrange);
+    await page.route(DETAIL_READS, (route) => route.fulfill(SERVER_ERROR));
+    await signInAndOpenCustomer(page, worker);
+    await expect(page.getByText('This could not be loaded')).toBeVisible();
+    await capture('customers-detail-error');
+
+    await page.unroute(DETAIL_READS);
+    await getButton(page, 'Try again').click();
+    await expect(page.getByText('No points yet')).toBeVisible();
+    await capture('customers-detail-empty');
+  });
+
+  test('a customer whose history is loading', async ({ page, arrange, capture }) => {
+    const { worker } = await arrangeCounter(arrange);
+    await page.route(DETAIL_READS, () => {});
+    await signInAndOpenCustomer(page, worker);
+    await capture('customers-detail-loading');
+  });
+
+  test('a deleted customer', async ({ page, arrange, adminClient, capture }) => {
+    const { worker, customer } = await arrangeCounter(arrange);
+    await signIn(page, worker);
+    await openCustomersTab(page);
+    await expect(getButton(page, /012-345 6789/)).toBeVisible();
+    await deleteCustomer({ client: adminClient, path: { customerId: customer.id } });
+    await getButton(page, /012-345 6789/).click();
+    await expect(page.getByText('This customer was deleted')).toBeVisible();
+    await capture('customers-detail-deleted');
+  });
+
+  test('a void of points that were already used', async ({ page, arrange, capture }) => {
+    await arrangeCounter(arrange, { spendSen: 4590 });
+    await signInAndOpenCustomer(page, ADMIN);
+    await redeemPoints(page, 40);
+    await getButton(page, /^Earned/).click();
+    await page.getByRole('radio', { name: 'Void visit' }).click();
+    await capture('customers-void-shortfall');
   });
 
   test('a customer with long text', async ({ page, arrange, capture }) => {

@@ -16,6 +16,15 @@ async function scrollToText(page: Page, text: string) {
     .evaluate((element) => element.scrollIntoView());
 }
 
+async function queueStockIn(page: Page) {
+  await page.getByRole('tab', { name: 'Stock' }).click();
+  await getItemRow(page, '100Plus 325ml').click();
+  await submitMovement(page, 'Stock In', 5);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Added 5')).not.toBeInViewport();
+}
+
 test('activity', async ({ page, context, capture }) => {
   await signIn(page, DEMO_WORKERS.bangsar);
   await openTab(page, 'Activity');
@@ -36,13 +45,8 @@ test('activity', async ({ page, context, capture }) => {
   await expect(page.getByRole('button', { name: 'Offline' })).toBeVisible();
   await capture('activity-offline');
 
-  await page.getByRole('tab', { name: 'Stock' }).click();
-  await getItemRow(page, '100Plus 325ml').click();
-  await submitMovement(page, 'Stock In', 5);
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await queueStockIn(page);
   await openTab(page, 'Activity');
-  await expect(page.getByText('Added 5')).not.toBeInViewport();
   await capture('activity-pending');
 
   await page.getByRole('button', { name: 'Previous day' }).click();
@@ -69,6 +73,23 @@ test('stock report', async ({ page, capture }) => {
   await capture('reports-items');
   await page.getByPlaceholder('Search items').last().fill('zzz');
   await capture('reports-items-no-match');
+});
+
+test('reports offline', async ({ page, context, capture }) => {
+  await signIn(page, DEMO_WORKERS.bangsar);
+  await openTab(page, 'Reports');
+  await expect(page.getByText('Closing stock')).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByRole('button', { name: 'Offline' })).toBeVisible();
+  await capture('reports-offline');
+
+  await queueStockIn(page);
+  await openTab(page, 'Reports');
+  await capture('reports-pending');
+
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  await expect(page.getByText('You are offline')).toBeVisible();
+  await capture('reports-offline-no-cache');
 });
 
 test('all outlets', async ({ page, capture }) => {
@@ -106,6 +127,10 @@ test.describe('with an empty database', () => {
     await openTab(page, 'Activity');
     await expect(page.getByText('No birthdays this month')).toBeVisible();
     await capture('activity-empty');
+    await page.getByRole('button', { name: /No visits on this day/ }).click();
+    await expect(page.getByRole('heading', { name: 'No visits on this day' })).toBeVisible();
+    await capture('activity-visits-empty');
+    await page.getByRole('button', { name: 'Back' }).click();
     await openVisitReport(page);
     await expect(page.getByText('No visits in this period')).toBeVisible();
     await capture('reports-empty');

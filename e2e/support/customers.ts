@@ -1,7 +1,21 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { Customer, Outlet } from '../../src/services/api/generated';
+import type { Arrange } from './arrange';
 import type { Credentials } from './staff';
 import { signIn } from './signIn';
+
+/** Outlet A with a worker and the customer 012-345 6789, who has one visit if `spendSen` is given. */
+export async function arrangeCounter(
+  arrange: Arrange,
+  { name, spendSen }: { name?: string; spendSen?: number } = {},
+): Promise<{ outlet: Outlet; worker: Credentials; customer: Customer }> {
+  const outlet = await arrange.createOutlet();
+  const worker = await arrange.createWorker(outlet);
+  const customer = await arrange.registerCustomer(outlet, { name });
+  if (spendSen) await arrange.logVisit(customer, outlet, { spendSen });
+  return { outlet, worker, customer };
+}
 
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
