@@ -8,12 +8,15 @@ import {
   queryClient,
   updateCachedQueries,
 } from '../../../services/offline';
+import { ALL_OUTLETS } from '../../../stores/selectedOutlet';
 import { sortByName, upsertByName } from '../utils/items';
 import { flattenProducts, mergeItemIntoProducts } from '../utils/products';
 
+const OUTLET_ITEMS_KEY = ['items', 'outlet'];
+
 export function buildOutletItemsQuery(outletId: string) {
   return queryOptions({
-    queryKey: ['items', outletId],
+    queryKey: [...OUTLET_ITEMS_KEY, outletId],
     queryFn: async () => {
       const { data } = await api.listItems({ query: { outletId } });
       return sortByName(keepUnacknowledgedRows(data.results, findCachedItem));
@@ -23,7 +26,8 @@ export function buildOutletItemsQuery(outletId: string) {
 
 /** Every product with its quantity per outlet, for an admin's "All outlets". */
 export const productStockQuery = queryOptions({
-  queryKey: ['products', 'stock'],
+  // Under this root it is stored like an outlet's list, which other responses cannot evict.
+  queryKey: ['items', ALL_OUTLETS],
   queryFn: async () => {
     const { data } = await api.listProducts();
     const cachedItems = [...getUnacknowledgedRecordIds()].flatMap((id) => findCachedItem(id) ?? []);
@@ -53,7 +57,7 @@ export function buildItemQuery(itemId: string) {
 }
 
 export function findCachedItem(itemId: string): Item | undefined {
-  const lists = queryClient.getQueriesData<Item[]>({ queryKey: ['items'] });
+  const lists = queryClient.getQueriesData<Item[]>({ queryKey: OUTLET_ITEMS_KEY });
   const hasId = ({ id }: Item) => id === itemId;
   return (
     lists.flatMap(([, items]) => items ?? []).find(hasId) ??
@@ -61,8 +65,11 @@ export function findCachedItem(itemId: string): Item | undefined {
   );
 }
 
-/** Puts an item that the server returned into every cached list. */
+/** Puts an item that the server returned into every cached list, unless they hold a newer version. */
 export function cacheItem(item: Item): void {
+  const cachedItem = findCachedItem(item.id);
+  if (cachedItem && Date.parse(cachedItem.updatedAt) > Date.parse(item.updatedAt)) return;
+
   const removeItem = (items: Item[]) => items.filter(({ id }) => id !== item.id);
   const itemQueryKey = buildItemQuery(item.id).queryKey;
 

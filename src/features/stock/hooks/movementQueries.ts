@@ -48,13 +48,13 @@ export function getCachedMovements(itemId: string): Movement[] {
 /** Puts the item in its lists, and the movement at the top of its history. */
 export function cacheMovementResult({ item, movement }: MovementResult): void {
   cacheItem(item);
-  if (!movement) return;
+  if (!movement || getCachedMovements(item.id).some(({ id }) => id === movement.id)) return;
   updateCachedQueries<History>(getHistoryKey(item.id), (history) => ({
     ...history,
     pages: history.pages.map((page, index) => {
-      const results = page.results
-        .filter(({ id }) => id !== movement.id)
-        .map((row) => (row.id === movement.reversalOfId ? { ...row, reversed: true } : row));
+      const results = page.results.map((row) =>
+        row.id === movement.reversalOfId ? { ...row, reversed: true } : row,
+      );
       return { ...page, results: index === 0 ? [movement, ...results] : results };
     }),
   }));
