@@ -1,6 +1,7 @@
 import { listItems } from '../src/services/api/generated';
-import { expect, signIn, test as base } from './support';
+import { ADMIN, expect, signIn, submitSignIn, test as base } from './support';
 import { choosePhoto, fillNewItem, getButton, getItemRow } from './support/stock';
+import { getDialogButton, signOutOffline } from './support/sync';
 
 const test = base.extend<{ getPhotoUrl: () => Promise<string | null | undefined> }>({
   getPhotoUrl: ({ adminClient }, provide) =>
@@ -87,4 +88,31 @@ test('a photo taken offline survives a restart and follows its item', async ({
   await context.setOffline(false);
 
   await expect.poll(getPhotoUrl).toMatch(/\.jpg$/);
+});
+
+test.describe('a photo whose author signed out', () => {
+  test.beforeEach(async ({ page, context }) => {
+    await context.setOffline(true);
+    await choosePhoto(page, 'Camera');
+    await expect(getButton(page, 'Remove photo')).toBeVisible();
+    await getButton(page, 'Add item').click();
+    await expect(getItemRow(page)).toBeVisible();
+    await signOutOffline(page);
+    await submitSignIn(page, ADMIN);
+    await getButton(page, /^2 changes from other staff/).click();
+  });
+
+  test('is sent with its item by an admin', async ({ page, getPhotoUrl }) => {
+    await getButton(page, 'Send').click();
+    await getDialogButton(page, 'Send').click();
+
+    await expect.poll(getPhotoUrl).toMatch(/\.jpg$/);
+  });
+
+  test('is discarded with its item by an admin', async ({ page }) => {
+    await getButton(page, 'Discard').click();
+    await getDialogButton(page, 'Discard').click();
+
+    await expect(page.getByText('Everything is sent')).toBeVisible();
+  });
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { findWrite, isWaiting, type QueuedWrite } from '../services/offline';
+import { usePhotoQueueStore, type PhotoUpload } from '../stores/photoQueue';
 import { useProfile } from '../stores/session';
 import { useWriteQueueStore } from '../stores/writeQueue';
 
@@ -22,12 +23,21 @@ export function useFailedWrites(): QueuedWrite[] {
   );
 }
 
-/** Every stored write while nobody is signed in. */
-export function useOtherAccountsWrites(): QueuedWrite[] {
+/** The signed-in account's photos that are not on the server yet, failed ones included. */
+export function useOwnUploads(): PhotoUpload[] {
   const ownerId = useProfile()?.id;
-  return useWriteQueueStore(
-    useShallow((state) => state.writes.filter((write) => write.ownerId !== ownerId)),
+  return usePhotoQueueStore(
+    useShallow((state) => state.uploads.filter((upload) => upload.ownerId === ownerId)),
   );
+}
+
+/** Other people's writes and then their photos; everybody's while nobody is signed in. */
+export function useOtherAccountsWrites(): (QueuedWrite | PhotoUpload)[] {
+  const ownerId = useProfile()?.id;
+  const isForeign = (write: { ownerId: string }) => write.ownerId !== ownerId;
+  const writes = useWriteQueueStore(useShallow((state) => state.writes.filter(isForeign)));
+  const uploads = usePhotoQueueStore(useShallow((state) => state.uploads.filter(isForeign)));
+  return [...writes, ...uploads];
 }
 
 export function useUnreadableWriteCount(): number {

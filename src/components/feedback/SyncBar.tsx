@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   useFailedWrites,
   useOtherAccountsWrites,
+  useOwnUploads,
   useUnreadableWriteCount,
   useWaitingWrites,
 } from '../../hooks/useQueuedWrites';
@@ -22,7 +23,8 @@ export function SyncBar() {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const waitingWrites = useWaitingWrites();
-  const failedCount = useFailedWrites().length + useUnreadableWriteCount();
+  const failedUploads = useOwnUploads().filter((upload) => upload.failure);
+  const failedCount = useFailedWrites().length + failedUploads.length + useUnreadableWriteCount();
   const otherCount = useOtherAccountsWrites().length;
   const isAdmin = useIsAdmin();
   const count = waitingWrites.length;

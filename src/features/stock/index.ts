@@ -14,7 +14,7 @@ export { ItemThumbnail } from './components/ItemThumbnail';
 export { QuantityField } from './components/QuantityField';
 export { cacheItem } from './hooks/itemQueries';
 export { useLowStockCount, useOutletItems, useScopeItems } from './hooks/useItems';
-export type { PhotoUpload } from './photos/photoQueue';
+export { removeUpload, takeOverUploads } from './photos/photoQueue';
 export { describePhotoFailure, usePhotoUploader, usePhotoUploads } from './photos/usePhotoUploads';
 export { StockScreen } from './screens/StockScreen';
 export { CATEGORY_APPEARANCES, getCategoryLabel, getCategoryOptions } from './utils/categories';

@@ -15,7 +15,7 @@ import {
   Sheet,
   Text,
 } from '../../../components/shared';
-import { useFailedWrites, useWaitingWrites } from '../../../hooks/useQueuedWrites';
+import { useFailedWrites, useOwnUploads, useWaitingWrites } from '../../../hooks/useQueuedWrites';
 import { useDevice } from '../../../services/device';
 import { signOut } from '../../../services/session';
 import { useProfile } from '../../../stores/session';
@@ -28,7 +28,7 @@ export function AccountSheet() {
   const device = useDevice();
   const profile = useProfile();
   const getOutletName = useOutletNames();
-  const unsentCount = useWaitingWrites().length + useFailedWrites().length;
+  const unsentCount = useWaitingWrites().length + useFailedWrites().length + useOwnUploads().length;
   if (!profile) return null;
 
   async function confirmSignOut(): Promise<void> {

@@ -1,36 +1,19 @@
 /** The stored photo uploads. They are apart from the write queue, so a slow one delays no sale. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
 
-import { ApiError, type ErrorDescription } from '../../../services/api';
+import { ApiError, type StaffProfile } from '../../../services/api';
 import type { Photos } from '../../../services/device';
 import { readEntries, stampOccurrence } from '../../../services/offline';
+import {
+  usePhotoQueueStore,
+  type PhotoRequest,
+  type PhotoUpload,
+} from '../../../stores/photoQueue';
 import { getSession } from '../../../stores/session';
 
 const KEY_PREFIX = 'queue/photo/';
 const FORMAT_VERSION = 1;
-
-export interface PhotoRequest {
-  itemId: string;
-  itemName: string;
-  outletId: string;
-  fileName: string;
-}
-
-export interface PhotoUpload extends PhotoRequest {
-  version: typeof FORMAT_VERSION;
-  /** Also the idempotency key. */
-  id: string;
-  ownerId: string;
-  occurredAt: string;
-  interruptionCount: number;
-  /** Set while the upload waits for Retry or Remove. */
-  failure: ErrorDescription | null;
-}
-
-/** A mirror of the stored uploads of every account, oldest first. */
-export const usePhotoQueueStore = create<{ uploads: PhotoUpload[] }>(() => ({ uploads: [] }));
 
 export function getUploads(): PhotoUpload[] {
   return usePhotoQueueStore.getState().uploads;
@@ -43,16 +26,17 @@ export async function loadPhotoQueue(): Promise<void> {
 
 /** Replaces the account's earlier photo of the item, if that is still waiting. */
 export async function enqueuePhoto(photos: Photos, request: PhotoRequest): Promise<void> {
-  const ownerId = getSession()?.profile.id;
-  if (!ownerId) throw new ApiError('not_authenticated');
+  const author = getSession()?.profile;
+  if (!author) throw new ApiError('not_authenticated');
   const earlierUploads = getUploads().filter(
-    (upload) => upload.itemId === request.itemId && upload.ownerId === ownerId,
+    (upload) => upload.itemId === request.itemId && upload.ownerId === author.id,
   );
   const upload: PhotoUpload = {
     ...request,
     version: FORMAT_VERSION,
     id: randomUUID(),
-    ownerId,
+    ownerId: author.id,
+    authorName: author.displayName,
     occurredAt: stampOccurrence(),
     interruptionCount: 0,
     failure: null,
@@ -69,6 +53,12 @@ export async function updateUpload(uploadId: string, changes: Partial<PhotoUploa
   const updatedUpload = { ...upload, ...changes };
   setUploads(getUploads().map((other) => (other === upload ? updatedUpload : other)));
   await storeUpload(updatedUpload);
+}
+
+/** Lets `admin` send photos that other people left on this phone. */
+export async function takeOverUploads(uploads: PhotoUpload[], admin: StaffProfile): Promise<void> {
+  const owner = { ownerId: admin.id, authorName: admin.displayName };
+  for (const { id } of uploads) await updateUpload(id, owner);
 }
 
 export async function removeUpload(photos: Photos, upload: PhotoUpload): Promise<void> {

@@ -2,16 +2,11 @@ import { api, ApiError, hasErrorCode } from '../../../services/api';
 import { serializeMultipartBody, type DeviceServices } from '../../../services/device';
 import { markQueriesStale, resolveRecordId } from '../../../services/offline';
 import { getIsOnline, useConnectivityStore } from '../../../stores/connectivity';
+import { usePhotoQueueStore, type PhotoUpload } from '../../../stores/photoQueue';
 import { getSession, useSessionStore } from '../../../stores/session';
 import { useWriteQueueStore } from '../../../stores/writeQueue';
 import { cacheItem, findCachedItem } from '../hooks/itemQueries';
-import {
-  getUploads,
-  removeUpload,
-  updateUpload,
-  usePhotoQueueStore,
-  type PhotoUpload,
-} from './photoQueue';
+import { getUploads, removeUpload, updateUpload } from './photoQueue';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 const MAX_INTERRUPTION_COUNT = 3;

@@ -7,9 +7,10 @@ import { AppState } from 'react-native';
 
 import { askConfirmation, useToast } from '../../../components/feedback';
 import { useDevice, type PhotoOrigin, type PhotoPickResult } from '../../../services/device';
+import type { PhotoRequest } from '../../../stores/photoQueue';
 import { getSession } from '../../../stores/session';
 import type { AddItemValues } from '../utils/itemForm';
-import { enqueuePhoto, type PhotoRequest } from './photoQueue';
+import { enqueuePhoto } from './photoQueue';
 
 export type PhotoTarget =
   | { kind: 'newItem'; values: AddItemValues; failedWriteId?: string }

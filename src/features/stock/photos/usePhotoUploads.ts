@@ -1,18 +1,13 @@
 import { useEffect } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
+import { useOwnUploads } from '../../../hooks/useQueuedWrites';
 import { i18n } from '../../../i18n';
 import { describeErrorCode } from '../../../i18n/describeError';
 import type { ErrorDescription } from '../../../services/api';
 import { useDevice, type DeviceServices } from '../../../services/device';
+import { usePhotoQueueStore, type PhotoUpload } from '../../../stores/photoQueue';
 import { useProfile } from '../../../stores/session';
-import {
-  loadPhotoQueue,
-  removeUpload,
-  updateUpload,
-  usePhotoQueueStore,
-  type PhotoUpload,
-} from './photoQueue';
+import { loadPhotoQueue, removeUpload, updateUpload } from './photoQueue';
 import { startPhotoUploader } from './photoUploader';
 
 interface PhotoUploads {
@@ -37,10 +32,7 @@ export function usePhotoUploader(device: DeviceServices, isReady: boolean): void
 /** The signed-in account's photos that are not on the server yet. */
 export function usePhotoUploads(): PhotoUploads {
   const { photos, crashReporter } = useDevice();
-  const ownerId = useProfile()?.id;
-  const uploads = usePhotoQueueStore(
-    useShallow((state) => state.uploads.filter((upload) => upload.ownerId === ownerId)),
-  );
+  const uploads = useOwnUploads();
   return {
     waiting: uploads.filter((upload) => !upload.failure),
     failed: uploads.filter((upload) => upload.failure),

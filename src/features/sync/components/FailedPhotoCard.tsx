@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { describePhotoFailure, usePhotoUploads, type PhotoUpload } from '../../stock';
+import type { PhotoUpload } from '../../../stores/photoQueue';
+import { describePhotoFailure, usePhotoUploads } from '../../stock';
 import { useDiscardAction } from '../hooks/useDiscardAction';
 import { useWriteSubtitle } from '../hooks/useWriteSubtitle';
 import { describeUpload } from '../utils/describeWrite';

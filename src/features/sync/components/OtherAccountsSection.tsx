@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '../../../components/shared';
-import type { QueuedWrite } from '../../../services/offline';
 import { useProfile } from '../../../stores/session';
 import { spacing } from '../../../theme';
-import { groupWritesByOwner } from '../utils/writeGroups';
+import { groupWritesByOwner, type OwnerGroup } from '../utils/writeGroups';
 import { OwnerCard } from './OwnerCard';
 import { WaitingWritesNotice } from './WaitingWritesNotice';
 
 /** An admin sees other people's writes; a worker sees only that they exist. */
-export function OtherAccountsSection({ writes }: { writes: QueuedWrite[] }) {
+export function OtherAccountsSection({ writes }: Pick<OwnerGroup, 'writes'>) {
   const { t } = useTranslation();
   const profile = useProfile();
   return (

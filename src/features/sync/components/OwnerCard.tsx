@@ -5,8 +5,10 @@ import { Divider } from 'react-native-paper';
 import { askConfirmation } from '../../../components/feedback';
 import { Avatar, Card, Row } from '../../../components/shared';
 import type { StaffProfile } from '../../../services/api';
+import { useDevice } from '../../../services/device';
 import { discardWrites, takeOverWrites } from '../../../services/offline';
 import { spacing } from '../../../theme';
+import { removeUpload, takeOverUploads } from '../../stock';
 import { useDiscardAction } from '../hooks/useDiscardAction';
 import { useQueueAction } from '../hooks/useQueueAction';
 import type { OwnerGroup } from '../utils/writeGroups';
@@ -23,14 +25,27 @@ interface Props {
 export function OwnerCard({ group: { name, writes }, admin }: Props) {
   const { t } = useTranslation();
   const { isBusy, run } = useQueueAction();
+  const { photos } = useDevice();
   const count = writes.length;
+  const queuedWrites = writes.filter((write) => 'kind' in write);
+  const uploads = writes.filter((write) => 'fileName' in write);
   const discardAction = useDiscardAction(
     {
       title: t('sync.others.discardTitle', { name }),
       message: t('sync.others.discardMessage', { count }),
     },
-    () => discardWrites(writes),
+    discardAll,
   );
+
+  async function discardAll(): Promise<void> {
+    await discardWrites(queuedWrites);
+    for (const upload of uploads) await removeUpload(photos, upload);
+  }
+
+  async function takeOverAll(): Promise<void> {
+    await takeOverWrites(queuedWrites, admin);
+    await takeOverUploads(uploads, admin);
+  }
 
   async function confirmSend(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -38,7 +53,7 @@ export function OwnerCard({ group: { name, writes }, admin }: Props) {
       message: t('sync.others.sendMessage'),
       confirmLabel: t('sync.others.send'),
     });
-    if (isConfirmed) await run(() => takeOverWrites(writes, admin));
+    if (isConfirmed) await run(takeOverAll);
   }
 
   return (

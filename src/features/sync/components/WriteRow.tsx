@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconTile, Row } from '../../../components/shared';
 import type { QueuedWrite } from '../../../services/offline';
-import type { PhotoUpload } from '../../stock';
+import type { PhotoUpload } from '../../../stores/photoQueue';
 import { useWriteSubtitle } from '../hooks/useWriteSubtitle';
 import { describeUpload, describeWrite } from '../utils/describeWrite';
 

@@ -2,13 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { getWrites, saveWrites } from '../../../services/offline/queueStorage';
+import { usePhotoQueueStore } from '../../../stores/photoQueue';
 import { useWriteQueueStore } from '../../../stores/writeQueue';
 import { press } from '../../../testing/interactions';
 import { buildErrorReply } from '../../../testing/mockApi';
 import { mockBackend } from '../../../testing/mockBackend';
 import { BANGSAR, WORKER } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
-import { usePhotoQueueStore } from '../../stock/photos/photoQueue';
 
 const COMMON_FIELDS = {
   version: 1,
@@ -140,11 +140,11 @@ test('an unreadable write keeps the Failed sync bar visible, and is explained', 
   expect(screen.getByText('1 saved change cannot be read')).toBeOnTheScreen();
 });
 
-test('a failed photo is listed with its reason, and can be discarded', async () => {
+test('a failed photo raises the Failed sync bar, gives its reason and can be discarded', async () => {
   const failure = { code: 'payload_too_large', details: {} };
   const upload = { ...COMMON_FIELDS, id: 'upload', itemId: 'stout', itemName: 'Stout', failure };
   act(() => usePhotoQueueStore.setState({ uploads: [upload] }));
-  await openSync();
+  await press(/^Failed sync/);
   expect(screen.getByText('This is too large to send')).toBeOnTheScreen();
 
   await press('Discard');

@@ -1,12 +1,13 @@
 import type { IconName } from '../../../components/shared';
 import { i18n } from '../../../i18n';
 import type { QueuedWrite } from '../../../services/offline';
+import type { PhotoUpload } from '../../../stores/photoQueue';
 import type { Tone } from '../../../theme';
 import { toLocalDate } from '../../../utils/calendar';
 import { formatRelativeDate, formatTime } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
 import { describeCustomerWrite, isCustomerWrite } from '../../customers';
-import { describeStockWrite, type PhotoUpload } from '../../stock';
+import { describeStockWrite } from '../../stock';
 
 interface Description {
   /** The action and its record: `Stock Out 5 · Isotonic 500 ml`. */

@@ -1,4 +1,5 @@
 import { findDependents, type QueuedWrite } from '../../../services/offline';
+import type { PhotoUpload } from '../../../stores/photoQueue';
 
 export interface FailedGroup {
   write: QueuedWrite;
@@ -8,7 +9,7 @@ export interface FailedGroup {
 export interface OwnerGroup {
   ownerId: string;
   name: string;
-  writes: QueuedWrite[];
+  writes: (QueuedWrite | PhotoUpload)[];
 }
 
 /** Lists a failed creation once, with the writes that wait for it. */
@@ -21,7 +22,7 @@ export function groupFailedWrites(failedWrites: QueuedWrite[]): FailedGroup[] {
   return groups.filter(({ write }) => !dependentWrites.has(write));
 }
 
-export function groupWritesByOwner(writes: QueuedWrite[]): OwnerGroup[] {
+export function groupWritesByOwner(writes: OwnerGroup['writes']): OwnerGroup[] {
   const groupsByOwnerId = new Map<string, OwnerGroup>();
   for (const write of writes) {
     const { ownerId, authorName } = write;
