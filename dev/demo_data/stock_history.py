@@ -17,6 +17,8 @@ DELIVERY_WEEKDAYS = (0, 3)
 # Sales are keyed in as a total every few days.
 SALE_ENTRY_PROBABILITY = 0.3
 DAMAGE_PROBABILITY = 0.004
+# An item that ends low has had no delivery for this many days, and has sold down gradually.
+SELL_OUT_DAY_COUNT = 18
 COUNT_DAY_OF_MONTH = 28
 COUNT_DIFFERENCES = (0, 0, 0, 0, 0, 0, 0, -1, -1, -2, 1)
 DAMAGE_NOTES = ("Dropped while stacking", "Past its expiry date", "Packaging torn on arrival")
@@ -127,7 +129,10 @@ def _add_item(
 
     ledger.add_movement(delivery_quantity, MovementReason.OTHER, item.created_at)
     for day in days:
-        if day.date.weekday() in DELIVERY_WEEKDAYS and item.quantity < reorder_quantity:
+        remaining_day_count = (days[-1].date - day.date).days
+        is_selling_out = low_quantity is not None and remaining_day_count < SELL_OUT_DAY_COUNT
+        is_delivery_day = day.date.weekday() in DELIVERY_WEEKDAYS and not is_selling_out
+        if is_delivery_day and item.quantity < reorder_quantity:
             delivered_at = day.get_time(random.uniform(0.02, 0.1))
             ledger.add_movement(delivery_quantity, MovementReason.DELIVERY, delivered_at)
         if item.quantity > 0 and random.random() < DAMAGE_PROBABILITY:
@@ -136,8 +141,12 @@ def _add_item(
 
         unrecorded_sales += daily_sales * branch.traffic * day.demand * random.uniform(0.5, 1.5)
         sold_at = day.get_time(random.uniform(0.2, 0.95))
-        if day.is_today and low_quantity is not None:
-            ledger.add_movement(min(low_quantity - item.quantity, 0), MovementReason.SALE, sold_at)
+        if low_quantity is not None and is_selling_out:
+            surplus = max(item.quantity - low_quantity, 0)
+            sold_quantity = ceil(surplus / (remaining_day_count + 1))
+            if not day.is_today:
+                sold_quantity = round(sold_quantity * random.uniform(0.4, 1.3))
+            ledger.add_movement(-min(sold_quantity, surplus), MovementReason.SALE, sold_at)
         elif unrecorded_sales >= 1 and random.random() < SALE_ENTRY_PROBABILITY:
             sold_quantity = min(int(unrecorded_sales), item.quantity)
             ledger.add_movement(-sold_quantity, MovementReason.SALE, sold_at)

@@ -56,6 +56,14 @@ def test_every_outlet_has_low_stock():
     assert set(items.values_list("outlet__name", flat=True)) == {"Bangsar", "Cheras", "Puchong"}
 
 
+def test_a_low_item_sells_down_gradually():
+    movements = StockMovement.objects.filter(
+        item__product__name="Tiger Beer 320ml", outlet__name="Bangsar"
+    )
+
+    assert -24 <= movements.latest("sequence").quantity_delta < 0
+
+
 def test_a_featured_customer_has_a_birthday_today():
     customer = Customer.objects.get(name="Aisyah Rahman")
 
