@@ -171,6 +171,7 @@ SPECTACULAR_SETTINGS = {
         "ErrorCode": "core.errors.ErrorCode",
         "Role": "accounts.models.Role",
         "ImportColumn": "imports.errors.Column",
+        "ImportEncoding": "imports.files.decoding.TextEncoding",
         "ImportFileErrorCode": "imports.errors.FileErrorCode",
         "ImportRowErrorCode": "imports.errors.RowErrorCode",
         "ImportSkipCode": "imports.errors.SkipCode",

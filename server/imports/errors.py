@@ -30,6 +30,7 @@ class FileErrorCode(models.TextChoices):
     FILE_TOO_LARGE = "file_too_large"
     TOO_MANY_ROWS = "too_many_rows"
     UNREADABLE_FILE = "unreadable_file"
+    UNKNOWN_ENCODING = "unknown_encoding"
     UNCLOSED_QUOTE = "unclosed_quote"
     NO_HEADING_ROW = "no_heading_row"
     DUPLICATE_HEADING = "duplicate_heading"

@@ -7,6 +7,7 @@ from rest_framework import serializers
 
 from core.serializers import ApiSerializer, ErrorSerializer, NameField
 from imports.errors import Column, FileErrorCode, RowErrorCode, SkipCode
+from imports.files.decoding import TextEncoding
 from imports.results import MAX_LISTED_ROW_COUNT
 from stock.models import Category
 
@@ -38,6 +39,11 @@ class LengthField(serializers.IntegerField):
 
 class CustomerImportSerializer(ApiSerializer):
     file = serializers.FileField(allow_empty_file=True)
+    encoding = serializers.ChoiceField(
+        TextEncoding.choices,
+        default=TextEncoding.UTF_8.value,
+        help_text="Applies to a CSV file without a byte-order mark.",
+    )
     outlet_id = serializers.UUIDField()
     dry_run = serializers.BooleanField(default=False)
 

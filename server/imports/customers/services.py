@@ -26,12 +26,12 @@ NEVER_ACTIVE_AT = datetime(1970, 1, 1, tzinfo=UTC)
 
 
 def import_customers(
-    *, file: "File[Any]", outlet_id: UUID, dry_run: bool, staff: Staff
+    *, file: "File[Any]", encoding: str, outlet_id: UUID, dry_run: bool, staff: Staff
 ) -> ImportResult[CustomerRecord]:
     """Create the file's valid customers whose phone is not registered, in one transaction."""
     now = timezone.now()
     get_active_outlet(outlet_id, occurred_at=now)
-    table = find_table(read_sheets(file), CUSTOMER_SCHEMA)
+    table = find_table(read_sheets(file, encoding), CUSTOMER_SCHEMA)
     headings = select_headings(table.headings, store=None)
     result = ImportResult[CustomerRecord](Column.PHONE, table.list_ignored_headings(headings))
     candidates = _parse_candidates(table.read_rows(headings), outlet_id, result)

@@ -1,13 +1,13 @@
 """Turns an uploaded CSV or XLSX file into CSV text."""
 
-import codecs
-import re
 import subprocess
 import sys
 import tempfile
 from typing import Any
 
+import webencodings
 from django.core.files import File
+from django.db import models
 
 from core.limits import MAX_IMPORT_BYTES
 from imports.errors import FileError, FileErrorCode
@@ -16,46 +16,42 @@ from imports.files import xlsx_converter
 # XLSX is a ZIP archive; XLS and password-protected XLSX are compound files.
 WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 CONVERSION_TIMEOUT_SECONDS = 10
-ADJACENT_NON_ASCII_PATTERN = re.compile(rb"[\x80-\xff]{2}")
 
 
-def read_sheets(file: "File[Any]") -> list[str]:
-    """Return the CSV text of each worksheet. A CSV file has one."""
+class TextEncoding(models.TextChoices):
+    """Labels of the WHATWG Encoding Standard. Excel on Windows saves CSV in the last two."""
+
+    UTF_8 = "utf-8"
+    WINDOWS_1252 = "windows-1252"
+    GBK = "gbk"
+
+
+def read_sheets(file: "File[Any]", encoding: str) -> list[str]:
+    """Return the CSV text of each worksheet. A CSV file has one.
+
+    `encoding` applies to a CSV file without a byte-order mark.
+    """
     content = file.read(MAX_IMPORT_BYTES + 1)
     if len(content) > MAX_IMPORT_BYTES:
         raise _build_too_large_error(f"The file exceeds the limit of {MAX_IMPORT_BYTES} bytes.")
     if content.startswith(WORKBOOK_SIGNATURES):
-        return _decode_text(_convert_workbook(content)).split(xlsx_converter.SHEET_SEPARATOR)
-    return [_decode_text(content)]
+        text = _decode_text(_convert_workbook(content), TextEncoding.UTF_8)
+        return text.split(xlsx_converter.SHEET_SEPARATOR)
+    return [_decode_text(content, encoding)]
 
 
-def _decode_text(content: bytes) -> str:
-    for encoding in _list_encodings(content):
-        try:
-            text = content.decode(encoding)
-        except UnicodeDecodeError:
-            continue
-        if "\0" not in text:
-            return text
-    raise FileError(
-        FileErrorCode.UNREADABLE_FILE,
-        "The file is neither XLSX nor CSV in UTF-8, UTF-16, GBK or Windows-1252.",
-    )
-
-
-def _list_encodings(content: bytes) -> list[str]:
-    """Return the possible encodings, strictest first.
-
-    Statistical detectors misread these files, which are ASCII but for a few names.
-    """
-    if content.startswith(codecs.BOM_UTF8):
-        return ["utf-8-sig"]
-    if content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
-        return ["utf-16"]
-    # An accented letter before an ASCII letter, as in "Moët", is also a valid GBK character.
-    if not ADJACENT_NON_ASCII_PATTERN.search(content):
-        return ["cp1252"]
-    return ["utf-8", "gb18030", "cp1252"]
+def _decode_text(content: bytes, encoding: str) -> str:
+    try:
+        text: str = webencodings.decode(content, encoding, errors="strict")[0]
+    except UnicodeDecodeError as error:
+        raise FileError(
+            FileErrorCode.UNKNOWN_ENCODING,
+            f"The file is not {encoding} text. Repeat the request with its `encoding`.",
+        ) from error
+    # PostgreSQL cannot store NUL in text.
+    if "\0" in text:
+        raise FileError(FileErrorCode.UNREADABLE_FILE, "The file contains a NUL character.")
+    return text
 
 
 def _convert_workbook(content: bytes) -> bytes:

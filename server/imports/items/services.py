@@ -48,6 +48,7 @@ class ItemImportResult(ImportResult[ItemRecord]):
 def import_items(
     *,
     file: "File[Any]",
+    encoding: str,
     outlet_id: UUID,
     dry_run: bool,
     staff: Staff,
@@ -56,7 +57,7 @@ def import_items(
 ) -> ItemImportResult:
     """Create the file's valid items that the outlet lacks, in one transaction."""
     outlet = get_active_outlet(outlet_id, occurred_at=timezone.now())
-    table = find_table(read_sheets(file), ITEM_SCHEMA)
+    table = find_table(read_sheets(file, encoding), ITEM_SCHEMA)
     stores = table.list_stores()
     selected_store = _select_store(stores, requested_store=store, outlet_name=outlet.name)
     headings = select_headings(table.headings, store=selected_store)
