@@ -5,6 +5,14 @@ import { chooseCsv, openAdminSection, readSharedText } from './support/admin';
 const ITEMS_CSV =
   'Name,Category,Unit,In stock\nMilo 240ml,Drinks,can,24\nTwisties,Snacks,pack,-3\n';
 
+// "Moët" and "虎牌啤酒", as Excel on Windows saves them. Node has no GBK encoder.
+const WINDOWS_1252_CSV = Buffer.from('Name,Category,In stock\r\nMoët,Liquor,3\r\n', 'latin1');
+const GBK_CSV = Buffer.concat([
+  Buffer.from('Name,Category,In stock\r\n'),
+  Buffer.from('bba2c5c6c6a1bec6', 'hex'),
+  Buffer.from(',Liquor,3\r\n'),
+]);
+
 test.describe('with one outlet', () => {
   test.beforeEach(async ({ page, arrange }) => {
     await arrange.createOutlet();
@@ -68,6 +76,46 @@ test.describe('with one outlet', () => {
     expect((await listItems({ client: adminClient })).data.results).toMatchObject([
       { quantity: 9 },
     ]);
+  });
+
+  for (const { file, language, name } of [
+    { file: WINDOWS_1252_CSV, language: 'English or Malay', name: 'Moët' },
+    { file: GBK_CSV, language: 'Chinese', name: '虎牌啤酒' },
+  ]) {
+    test(`a Windows file in ${language} imports after one answer`, async ({
+      page,
+      adminClient,
+    }) => {
+      await chooseCsv(page, file);
+
+      await page.getByRole('button', { name: language }).click();
+      await page.getByRole('button', { name: 'Import 1 item' }).click();
+
+      await expect(page.getByText('1 item imported')).toBeVisible();
+      expect((await listItems({ client: adminClient })).data.results).toMatchObject([
+        { name, category: 'liquor', quantity: 3 },
+      ]);
+    });
+  }
+
+  test("a Windows file's language can be changed in the preview", async ({ page }) => {
+    await chooseCsv(page, GBK_CSV);
+    await page.getByRole('button', { name: 'English or Malay' }).click();
+
+    await page.getByLabel('Language of the text').selectOption({ label: 'Chinese' });
+
+    await expect(page.getByText('虎牌啤酒', { exact: true })).toBeVisible();
+  });
+
+  test('a language that does not fit the file can be changed', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Customers' }).click();
+    await chooseCsv(page, Buffer.from('Name,Phone\nRené,0123456789\n', 'latin1'));
+    await page.getByRole('button', { name: 'Chinese' }).click();
+    await expect(page.getByText('The text is not in this language')).toBeVisible();
+
+    await page.getByLabel('Language of the text').selectOption({ label: 'English or Malay' });
+
+    await expect(page.getByText('René', { exact: true })).toBeVisible();
   });
 
   test('a file without the needed headings is refused with its reason', async ({ page }) => {

@@ -2465,6 +2465,11 @@ components:
         file:
           type: string
           format: binary
+        encoding:
+          allOf:
+          - $ref: '#/components/schemas/ImportEncoding'
+          default: utf-8
+          description: Applies to a CSV file without a byte-order mark.
         outletId:
           type: string
           format: uuid
@@ -2688,6 +2693,12 @@ components:
       - marketing_opt_out
       - first_outlet
       type: string
+    ImportEncoding:
+      enum:
+      - utf-8
+      - windows-1252
+      - gbk
+      type: string
     ImportError:
       type: object
       description: '`details.reason` is present when the file itself is refused.'
@@ -2718,6 +2729,7 @@ components:
       - file_too_large
       - too_many_rows
       - unreadable_file
+      - unknown_encoding
       - unclosed_quote
       - no_heading_row
       - duplicate_heading
@@ -3004,6 +3016,11 @@ components:
         file:
           type: string
           format: binary
+        encoding:
+          allOf:
+          - $ref: '#/components/schemas/ImportEncoding'
+          default: utf-8
+          description: Applies to a CSV file without a byte-order mark.
         outletId:
           type: string
           format: uuid

@@ -64,6 +64,21 @@ test('customer import', async ({ page, capture }) => {
   await capture('import-progress');
 });
 
+test('file saved by Excel on Windows', async ({ page, capture }) => {
+  await openAdminSection(page, 'Import');
+  await chooseCsv(page, Buffer.from('Name,Category\nNescafé,Drinks\n', 'latin1'), 'stock.csv');
+  await expect(page.getByText('Which language is the text in?')).toBeVisible();
+  await capture('import-language');
+
+  await page.getByRole('button', { name: 'Chinese' }).click();
+  await expect(page.getByText('This file cannot be imported')).toBeVisible();
+  await capture('import-language-refused');
+
+  await page.getByLabel('Language of the text').selectOption({ label: 'English or Malay' });
+  await expect(page.getByRole('button', { name: 'Import 1 item' })).toBeVisible();
+  await capture('import-language-preview');
+});
+
 test('export', async ({ page, capture }) => {
   await openAdminSection(page, 'Export');
   await capture('import-export');

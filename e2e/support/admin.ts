@@ -55,11 +55,15 @@ export async function setPassword(page: Page, link: string, password: string): P
   await tab.close();
 }
 
-/** Picks a CSV file with this text, from the Import screen. */
-export async function chooseCsv(page: Page, text: string, name = 'import.csv'): Promise<void> {
+/** Picks a CSV file with this content, from the Import screen. */
+export async function chooseCsv(
+  page: Page,
+  content: string | Buffer,
+  name = 'import.csv',
+): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose file' }).click();
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
 /** Clicks `control`, and returns the text that it hands to the share sheet. */

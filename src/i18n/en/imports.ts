@@ -52,6 +52,14 @@ export const imports = {
     saving: 'Saving the rows',
     savingHint: 'Keep the app open. A large file can take a minute.',
   },
+  encoding: {
+    title: 'Which language is the text in?',
+    reason: 'Excel on Windows saved this file without saying. You see a preview next.',
+    label: 'Language of the text',
+    hint: 'If names look wrong, choose the other one.',
+    'windows-1252': { name: 'English or Malay', example: 'Such as Moët or Nescafé' },
+    gbk: { name: 'Chinese', example: 'Such as 虎牌啤酒, also mixed with English' },
+  },
   store: {
     title: 'Which store is this outlet?',
     reason: 'No store in the file has the same name as the outlet.',
@@ -109,6 +117,8 @@ export const imports = {
     file_too_large: 'The file is too large. Split it into files of at most 10 MB.',
     too_many_rows: 'The file has more than {{limit, number}} rows. Split it into smaller files.',
     unreadable_file: 'Save it as CSV or as an Excel workbook (.xlsx), without a password.',
+    unknown_encoding:
+      'The text is not in this language. Choose the other one, or save the file as an Excel workbook (.xlsx).',
     unclosed_quote:
       'A quotation mark in row {{rowNumber}} is never closed. Remove it and try again.',
     duplicate_heading:

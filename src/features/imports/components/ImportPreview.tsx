@@ -4,9 +4,11 @@ import { EmptyState } from '../../../components/feedback';
 import { Banner, ScrollBody } from '../../../components/shared';
 import { describeError } from '../../../i18n/describeError';
 import type { Preview } from '../hooks/useImportPreview';
-import { describeFileError } from '../utils/describeFileError';
-import type { ImportChoices, ImportKind } from '../utils/types';
+import { describeFileError, isEncodingError } from '../utils/describeFileError';
+import type { ImportChoices, ImportKind, WindowsEncoding } from '../utils/types';
 import { CategoryMappingCard } from './CategoryMappingCard';
+import { EncodingCard } from './EncodingCard';
+import { EncodingQuestion } from './EncodingQuestion';
 import { ImportProgress } from './ImportProgress';
 import { ResultList } from './ResultList';
 import { StoreCard } from './StoreCard';
@@ -33,6 +35,18 @@ export function ImportPreview({
   const { t } = useTranslation();
   const { query, stores, store, unknownCategories } = preview;
 
+  function chooseEncoding(encoding: WindowsEncoding): void {
+    // The other choices name stores and categories as the previous encoding spelled them.
+    onChange({ encoding, categoryMapping: {} });
+  }
+
+  if (!choices.encoding && isEncodingError(query.error)) {
+    return <EncodingQuestion onChoose={chooseEncoding} />;
+  }
+
+  const encodingCard = choices.encoding && (
+    <EncodingCard value={choices.encoding} onChange={chooseEncoding} />
+  );
   if (!query.data && query.error) {
     const fileError = describeFileError(query.error, kind);
     return (
@@ -48,6 +62,7 @@ export function ImportPreview({
               : { label: t('common.tryAgain'), onPress: () => query.refetch() }
           }
         />
+        {fileError && encodingCard}
       </ScrollBody>
     );
   }
@@ -73,6 +88,7 @@ export function ImportPreview({
           hint={t('imports.store.reason')}
         />
         {storeCard}
+        {encodingCard}
       </ScrollBody>
     );
   }
@@ -84,6 +100,7 @@ export function ImportPreview({
       ) : (
         <Banner tone="primary" icon="eye-outline" message={t('imports.previewNotice')} />
       )}
+      {encodingCard}
       {storeCard}
       {unknownCategories.length > 0 && (
         <CategoryMappingCard

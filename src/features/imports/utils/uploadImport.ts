@@ -16,11 +16,11 @@ interface UploadOptions extends ImportChoices {
 
 export async function uploadImport(
   { kind, outletId, document }: ImportSource,
-  { dryRun, store, categoryMapping, ...requestOptions }: UploadOptions,
+  { dryRun, encoding, store, categoryMapping, ...requestOptions }: UploadOptions,
 ): Promise<ImportResult> {
   if ((document.sizeInBytes ?? 0) > MAX_FILE_BYTES) throw new ApiError('payload_too_large');
 
-  const body = { file: document.part, outletId, dryRun };
+  const body = { file: document.part, outletId, dryRun, encoding };
   const options = { ...requestOptions, timeout: IMPORT_TIMEOUT_MS };
   const { data } = await (kind === 'customers'
     ? api.importCustomers({ ...options, body, bodySerializer: serializeMultipartBody })
