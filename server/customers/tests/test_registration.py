@@ -61,6 +61,9 @@ def test_29_february_without_a_year_is_stored(worker_api, outlet):
     ("fields", "expected"),
     [
         ({"phone": "011-234 5678"}, {"phone": "invalid_phone"}),
+        ({"phone": "012-345XXXX"}, {"phone": "invalid_phone"}),
+        ({"phone": "012-3456 Ali"}, {"phone": "invalid_phone"}),
+        ({"phone": "011-2345O6789"}, {"phone": "invalid_phone"}),
         ({"phone": "9" * 5000}, {"phone": "invalid_phone"}),
         ({"birthday": {"day": 29, "month": 2, "year": 2001}}, {"birthday": "invalid_date"}),
         ({"birthday": {"day": 31, "month": 4}}, {"birthday": "invalid_date"}),

@@ -89,6 +89,7 @@ def test_other_spelling_of_a_phone_is_a_duplicate(admin_api, outlet, phone):
     [
         (",,5,,", "phone", "required"),
         ("011-234 5678,,,,", "phone", "invalid_phone"),
+        ("012-345XXXX,,,,", "phone", "invalid_phone"),
         ("6.01235E+10,,,,", "phone", "scientific_notation"),
         ("0123456789,31/04/1990,,,", "birthday", "invalid_date"),
         ("0123456789,29/02/2001,,,", "birthday", "invalid_date"),
