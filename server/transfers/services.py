@@ -1,5 +1,6 @@
 """Each step locks the transfer, then the receiving outlet, then items in primary-key order."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db import transaction
@@ -64,18 +65,25 @@ def receive_transfer(
     item_ids = items.get_or_create_item_ids(
         outlet_id=transfer.to_outlet_id, product_ids=quantities_by_product
     )
-    quantities = {
-        item_ids[product_id]: quantity for product_id, quantity in quantities_by_product.items()
-    }
-    _add_stock(staff, transfer, quantities)
+    for item in _lock_and_restore_items(item_ids.values()).values():
+        _append_transfer_movement(staff, transfer, item, quantities_by_product[item.product_id])
 
 
 @transaction.atomic
 def cancel_transfer(*, staff: Staff, transfer_id: UUID) -> None:
-    """Return all of the stock to the sending outlet."""
+    """Return all of the stock by reversing the stock-outs, so that reports count neither."""
     transfer = _close_transfer(staff, transfer_id, TransferStatus.CANCELLED)
     require_active_outlet(transfer.from_outlet, occurred_at=timezone.now())
-    _add_stock(staff, transfer, dict(transfer.lines.values_list("item_id", "quantity")))
+    locked_items = _lock_and_restore_items(transfer.lines.values_list("item_id", flat=True))
+    for stock_out in StockMovement.objects.filter(
+        item_id__in=locked_items, transfer_id=transfer.id
+    ):
+        item = locked_items[stock_out.item_id]
+        if ledger.is_counted_since(item, stock_out.occurred_at):
+            # The count excluded the units in transit, and would offset a backdated reversal.
+            _append_transfer_movement(staff, transfer, item, stock_out.quantity)
+        else:
+            ledger.append_reversal(item, stock_out, staff=staff, note=stock_out.note)
 
 
 def _close_transfer(staff: Staff, transfer_id: UUID, status: TransferStatus) -> Transfer:
@@ -97,12 +105,13 @@ def _close_transfer(staff: Staff, transfer_id: UUID, status: TransferStatus) -> 
     return transfer
 
 
-def _add_stock(staff: Staff, transfer: Transfer, quantities: dict[UUID, int]) -> None:
-    for item in ledger.lock_items(quantities).values():
-        # Refusing would strand the stock in transit, and an archived item would hide it.
+def _lock_and_restore_items(item_ids: Iterable[UUID]) -> dict[UUID, Item]:
+    """Refusing an archived item would strand the stock in transit; leaving it would hide it."""
+    locked_items = ledger.lock_items(item_ids)
+    for item in locked_items.values():
         if item.archived_at is not None:
-            items.update_item(item_id=item.id, archived=False)
-        _append_transfer_movement(staff, transfer, item, quantities[item.id])
+            items.restore_item(item)
+    return locked_items
 
 
 def _append_transfer_movement(

@@ -54,6 +54,21 @@ class Recorder:
     def reverse_movement(self, movement, at=DEFAULT_TIME):
         self.send("post", f"/movements/{movement['id']}/reversal", {"note": "Mistake"}, at)
 
+    def send_transfer(self, item_id, quantity, destination, at=DEFAULT_TIME):
+        body = {
+            "fromOutletId": self.outlet_id,
+            "toOutletId": destination.outlet_id,
+            "lines": [{"itemId": item_id, "quantity": quantity}],
+        }
+        return self.send("post", "/transfers", body, at)
+
+    def receive_transfer(self, transfer, quantity, at=DEFAULT_TIME):
+        lines = [{"id": line["id"], "receivedQuantity": quantity} for line in transfer["lines"]]
+        self.send("post", f"/transfers/{transfer['id']}/receive", {"lines": lines}, at)
+
+    def cancel_transfer(self, transfer, at=DEFAULT_TIME):
+        self.send("post", f"/transfers/{transfer['id']}/cancel", at=at)
+
     def register_customer(self, name=None, at="2025-06-01 09:00"):
         body = {
             "outletId": self.outlet_id,

@@ -47,6 +47,63 @@ def test_reversed_movement_counts_nowhere(bangsar, reader):
     assert get_values(report, "outReasons", "bestSellers") == ([], [])
 
 
+def test_transfer_is_out_at_the_sender_and_in_at_the_receiver(bangsar, cheras, reader):
+    cheras.receive_transfer(bangsar.send_transfer(bangsar.add_item("Lager", 10), 6, cheras), 6)
+
+    totals = [
+        reader.get_stock_report(outletId=each.outlet_id)["totals"] for each in (bangsar, cheras)
+    ]
+
+    assert list_values(totals, *QUANTITIES) == [(10, 0, 6, 0, 4), (0, 6, 0, 0, 6)]
+
+
+def test_missing_units_of_a_transfer_lower_the_chains_closing_quantity(bangsar, cheras, reader):
+    cheras.receive_transfer(bangsar.send_transfer(bangsar.add_item("Lager", 10), 6, cheras), 5)
+
+    totals = reader.get_stock_report()["totals"]
+
+    assert get_values(totals, *QUANTITIES) == (10, 5, 6, 0, 9)
+
+
+def test_transfer_across_a_month_end_is_out_in_one_month_and_in_the_next(bangsar, cheras, reader):
+    transfer = bangsar.send_transfer(bangsar.add_item("Lager", 10), 6, cheras, "2027-01-31 18:00")
+    cheras.receive_transfer(transfer, 6, at="2027-02-01 09:00")
+
+    totals = [reader.get_stock_report(date=day)["totals"] for day in ("2027-01-01", "2027-02-01")]
+
+    assert list_values(totals, *QUANTITIES) == [(10, 0, 6, 0, 4), (4, 6, 0, 0, 10)]
+
+
+def test_transfer_is_no_sale(bangsar, cheras, reader):
+    bangsar.send_transfer(bangsar.add_item("Lager", 10), 6, cheras)
+
+    report = reader.get_stock_report()
+
+    assert list_values(report["outReasons"], "reason", "outQuantity") == [("transfer", 6)]
+    assert report["bestSellers"] == []
+
+
+def test_cancelled_transfer_counts_nowhere(bangsar, cheras, reader):
+    transfer = bangsar.send_transfer(bangsar.add_item("Lager", 10), 6, cheras)
+    bangsar.cancel_transfer(transfer, at="2027-02-05 10:00")
+
+    report = reader.get_stock_report()
+
+    assert get_values(report["totals"], *QUANTITIES) == (10, 0, 0, 0, 10)
+    assert report["outReasons"] == []
+
+
+def test_transfer_cancelled_after_a_count_returns_as_a_stock_in(bangsar, cheras, reader):
+    item = bangsar.add_item("Lager", 10)
+    transfer = bangsar.send_transfer(item, 6, cheras, at="2027-01-15 10:00")
+    bangsar.record_count(item, 4, at="2027-01-15 11:00")
+    bangsar.cancel_transfer(transfer, at="2027-01-15 12:00")
+
+    totals = reader.get_stock_report()["totals"]
+
+    assert get_values(totals, *QUANTITIES) == (10, 6, 6, 0, 10)
+
+
 def test_all_outlets_has_one_row_per_product(bangsar, cheras, reader):
     bangsar.record_stock_out(bangsar.add_item("Lager", 10), 1)
     cheras.record_stock_out(cheras.add_item("Lager", 20), 2)

@@ -101,6 +101,12 @@ def update_item(
     item.save(update_fields=["low_threshold", "archived_at", "updated_at"])
 
 
+def restore_item(item: Item) -> None:
+    """Restore the locked `item`. Unlike `update_item`, this takes no lock on its product."""
+    item.archived_at = None
+    item.save(update_fields=["archived_at"])
+
+
 @transaction.atomic
 def attach_barcode(*, item_id: UUID, barcode: str | None) -> None:
     """Give the item's product a barcode that it lacks: the one edit that a worker may make."""

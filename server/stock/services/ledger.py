@@ -11,6 +11,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from accounts.models import Staff
 from core.errors import ConflictError, ErrorCode
 from core.limits import MAX_ITEM_QUANTITY
 from outlets.selectors import require_active_outlet
@@ -66,6 +67,26 @@ def append_movement(item: Item, movement: StockMovement) -> StockMovement:
     return movement
 
 
+def append_reversal(
+    item: Item, original: StockMovement, *, staff: Staff, note: str | None
+) -> StockMovement:
+    reversal = StockMovement(
+        type=original.type,
+        reason=original.reason,
+        quantity_delta=-original.quantity_delta,
+        note=note,
+        staff=staff,
+        occurred_at=original.occurred_at,
+        reversal_of=original,
+        transfer_id=original.transfer_id,
+    )
+    return append_movement(item, reversal)
+
+
+def is_counted_since(item: Item, moment: datetime) -> bool:
+    return item.last_counted_at is not None and item.last_counted_at >= moment
+
+
 def require_quantity_within_limit(item: Item, quantity: int) -> None:
     if quantity > MAX_ITEM_QUANTITY:
         raise ConflictError(
@@ -81,7 +102,7 @@ def _select_for_update() -> QuerySet[Item]:
 
 def _find_covering_count_time(item: Item, occurred_at: datetime) -> datetime | None:
     """Return the time of the earliest count at or after `occurred_at`."""
-    if item.last_counted_at is None or item.last_counted_at < occurred_at:
+    if not is_counted_since(item, occurred_at):
         return None
     counts = item.counts.filter(occurred_at__gte=occurred_at).order_by("occurred_at")
     return counts.values_list("occurred_at", flat=True).first()

@@ -92,13 +92,4 @@ def reverse_movement(
             ErrorCode.ALREADY_REVERSED, f"Movement {original.id} is already reversed."
         )
     ledger.require_writable_item(item, occurred_at=timezone.now())
-    reversal = StockMovement(
-        type=original.type,
-        reason=original.reason,
-        quantity_delta=-original.quantity_delta,
-        note=note,
-        staff=staff,
-        occurred_at=original.occurred_at,
-        reversal_of=original,
-    )
-    return ledger.append_movement(item, reversal)
+    return ledger.append_reversal(item, original, staff=staff, note=note)

@@ -1,9 +1,11 @@
 from functools import partial
 
 import pytest
+from django.utils import timezone
 
 from accounts.tests.factories import create_api_client
 from core.tests.concurrency import run_in_parallel
+from outlets.tests.factories import OutletFactory
 from stock.models import Item
 from stock.selectors import find_ledger_mismatches
 from stock.tests.factories import ItemFactory, ProductFactory
@@ -47,3 +49,17 @@ def test_parallel_receipt_and_cancellation_apply_only_one(worker_api, other_work
 
     assert sorted(response.status_code for response in responses) == [200, 409]
     assert sum(item.quantity for item in Item.objects.all()) == 10
+
+
+def test_parallel_receipts_that_restore_the_same_products_do_not_deadlock(admin, admin_api, outlet):
+    lines = [(item, 1) for item in ItemFactory.create_batch(10, outlet=outlet, quantity=4)]
+    calls = []
+    for destination in OutletFactory.create_batch(4):
+        for item, _ in lines:
+            ItemFactory(outlet=destination, product=item.product, archived_at=timezone.now())
+        transfer = post_transfer(admin_api, outlet, destination, lines).json()
+        calls.append(partial(post_receipt, create_api_client(admin), transfer, 1))
+
+    responses = run_in_parallel(calls)
+
+    assert [response.status_code for response in responses] == [200] * 4

@@ -111,6 +111,14 @@ def test_cancellation_returns_the_stock(worker_api, item, transfer):
     assert (response.json()["status"], get_quantity(item)) == ("cancelled", 10)
 
 
+def test_cancellation_reverses_the_stock_out(worker_api, item, transfer):
+    post_cancellation(worker_api, transfer)
+
+    reversal, stock_out, _ = worker_api.get(f"/items/{item.id}/movements").json()["results"]
+
+    assert (reversal["reversalOfId"], reversal["quantityDelta"]) == (stock_out["id"], 6)
+
+
 def test_received_transfer_cannot_be_cancelled(admin_api, transfer):
     post_receipt(admin_api, transfer, 6)
 
