@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.db import connection
 from rest_framework import status
 from rest_framework.permissions import AllowAny
@@ -13,6 +15,14 @@ class PublicView(APIView):
 
     authentication_classes = ()
     permission_classes = (AllowAny,)
+
+
+class FileView(APIView):
+    """Base of the views that return a file, although their errors are JSON."""
+
+    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
+        # DRF would refuse `Accept: image/*` or `Accept: text/csv` with 406.
+        return super().perform_content_negotiation(request, force=True)
 
 
 class HealthView(PublicView):

@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from core.serializers import ApiSerializer, ErrorSerializer, NameField
+from customers.serializers.fields import BirthdaySerializer
 from imports.errors import Column, FileErrorCode, RowErrorCode, SkipCode
 from imports.files.decoding import TextEncoding
 from imports.results import MAX_LISTED_ROW_COUNT
@@ -85,16 +86,10 @@ class ImportedItemSerializer(ImportRowSerializer):
     archived = serializers.BooleanField()
 
 
-class ImportedBirthdaySerializer(ApiSerializer):
-    day = serializers.IntegerField()
-    month = serializers.IntegerField()
-    year = serializers.IntegerField(allow_null=True)
-
-
 class ImportedCustomerSerializer(ImportRowSerializer):
     phone = serializers.CharField()
     name = serializers.CharField(allow_null=True)
-    birthday = ImportedBirthdaySerializer(allow_null=True)
+    birthday = BirthdaySerializer(allow_null=True)
     points = serializers.IntegerField()
     marketing_opt_out = serializers.BooleanField()
     first_outlet_id = serializers.UUIDField()

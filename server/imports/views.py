@@ -1,5 +1,4 @@
 from collections.abc import Iterable
-from typing import Any
 
 from django.http import HttpResponse
 from django.utils.http import content_disposition_header
@@ -12,6 +11,7 @@ from rest_framework.views import APIView
 from accounts.access import require_admin
 from core.business_time import get_local_today
 from core.schema import describe_operation
+from core.views import FileView
 from imports.customers.exports import CUSTOMER_TEMPLATE_ROWS, generate_customer_rows
 from imports.customers.services import import_customers
 from imports.files.writing import CsvRow, write_csv
@@ -57,34 +57,28 @@ class CustomerImportView(APIView):
         return Response(CustomerImportResultSerializer.serialize(result))
 
 
-class CsvView(APIView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        """Allow `Accept: text/csv`, although errors are JSON."""
-        return super().perform_content_negotiation(request, force=True)
-
-
-class ItemTemplateView(CsvView):
+class ItemTemplateView(FileView):
     @describe_operation("getItemTemplate", responses=CSV_RESPONSES)
     def get(self, request: Request) -> HttpResponse:
         require_admin(request)
         return _build_csv_response(ITEM_TEMPLATE_ROWS, "items-template")
 
 
-class CustomerTemplateView(CsvView):
+class CustomerTemplateView(FileView):
     @describe_operation("getCustomerTemplate", responses=CSV_RESPONSES)
     def get(self, request: Request) -> HttpResponse:
         require_admin(request)
         return _build_csv_response(CUSTOMER_TEMPLATE_ROWS, "customers-template")
 
 
-class ItemExportView(CsvView):
+class ItemExportView(FileView):
     @describe_operation("exportItems", responses=CSV_RESPONSES)
     def get(self, request: Request) -> HttpResponse:
         require_admin(request)
         return _build_csv_response(generate_item_rows(), f"items-{get_local_today()}")
 
 
-class CustomerExportView(CsvView):
+class CustomerExportView(FileView):
     @describe_operation("exportCustomers", responses=CSV_RESPONSES)
     def get(self, request: Request) -> HttpResponse:
         require_admin(request)

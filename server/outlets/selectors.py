@@ -25,6 +25,11 @@ def list_outlets() -> QuerySet[Outlet]:
     return Outlet.objects.order_by(Lower("name"))
 
 
+def lock_outlet(outlet_id: UUID) -> Outlet:
+    """Item creation holds this lock too, for its duplicate check and the item limit."""
+    return Outlet.objects.select_for_update(no_key=True).get(id=outlet_id)
+
+
 def require_active_outlet(outlet: Outlet, *, occurred_at: datetime) -> None:
     """Refuse a write that occurred after the outlet was deactivated."""
     if outlet.deactivated_at is not None and occurred_at > outlet.deactivated_at:

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from core.errors import ConflictError, ErrorCode
 from outlets.models import ChainSettings, Outlet, PointsRate
+from outlets.selectors import lock_outlet
 
 
 def create_outlet(*, name: str) -> Outlet:
@@ -16,7 +17,7 @@ def create_outlet(*, name: str) -> Outlet:
 def update_outlet(
     *, outlet_id: UUID, name: str | None = None, active: bool | None = None
 ) -> Outlet:
-    outlet = Outlet.objects.select_for_update(no_key=True).get(id=outlet_id)
+    outlet = lock_outlet(outlet_id)
     if name is not None:
         outlet.name = name
     if active is not None and active != outlet.is_active:

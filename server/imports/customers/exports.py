@@ -1,7 +1,7 @@
 from collections.abc import Iterator
 
 from customers.birthdays import Birthday
-from customers.models import Customer
+from customers.selectors.customers import list_customers
 from imports.customers.birthdays import format_birthday
 from imports.customers.parsing import CUSTOMER_ALIASES
 from imports.files.writing import CsvRow
@@ -17,7 +17,7 @@ def generate_customer_rows() -> Iterator[CsvRow]:
     """Yield the headings, then every customer that is not anonymised."""
     yield HEADINGS
     customers = (
-        Customer.objects.filter(anonymized_at=None)
+        list_customers()
         .order_by("phone")
         .values_list(
             *("phone", "name", "birth_day", "birth_month", "birth_year"),

@@ -18,8 +18,7 @@ from imports.items.columns import ITEM_SCHEMA
 from imports.items.parsing import ItemRecord, expand_variants, parse_item
 from imports.items.plan import ItemPlan
 from imports.results import MAX_LISTED_ROW_COUNT, ImportResult
-from outlets.models import Outlet
-from outlets.selectors import get_active_outlet, get_default_low_threshold
+from outlets.selectors import get_active_outlet, get_default_low_threshold, lock_outlet
 from stock.models import Category
 
 MAX_ATTEMPT_COUNT = 3
@@ -81,8 +80,7 @@ def import_items(
         result = create_result()
         try:
             with transaction.atomic():
-                # The outlet's lock makes the item limit hold against parallel requests.
-                Outlet.objects.select_for_update(no_key=True).get(id=outlet_id)
+                lock_outlet(outlet_id)
                 plan = _plan_items(rows, outlet_id, category_mapping, result)
                 plan.save(staff=staff, now=timezone.now())
         except IntegrityError as error:

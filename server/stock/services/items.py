@@ -11,7 +11,7 @@ from accounts.models import Staff
 from core.errors import ConflictError, ErrorCode
 from core.limits import MAX_ITEMS_PER_OUTLET
 from outlets.models import Outlet
-from outlets.selectors import get_default_low_threshold, require_active_outlet
+from outlets.selectors import get_default_low_threshold, lock_outlet, require_active_outlet
 from stock.models import Item, MovementReason, MovementType, StockMovement
 from stock.services import ledger, products
 
@@ -32,7 +32,7 @@ def create_item(
     pack_size: int | None = None,
 ) -> Item:
     """Add the matching product, or a new one, to the outlet."""
-    outlet = _lock_outlet(outlet_id)
+    outlet = lock_outlet(outlet_id)
     require_active_outlet(outlet, occurred_at=occurred_at)
     product = products.get_or_create_product(name=name, category=category, unit=unit)
     if existing := outlet.items.filter(product=product).first():
@@ -68,7 +68,7 @@ def create_item(
 @transaction.atomic
 def get_or_create_item_ids(*, outlet_id: UUID, product_ids: Collection[UUID]) -> dict[UUID, UUID]:
     """Return the outlet's item id by product id. A product that it lacks gets an empty item."""
-    outlet = _lock_outlet(outlet_id)
+    outlet = lock_outlet(outlet_id)
     item_ids = dict(outlet.items.filter(product_id__in=product_ids).values_list("product_id", "id"))
     missing_product_ids = set(product_ids) - set(item_ids)
     if missing_product_ids:
@@ -114,11 +114,6 @@ def attach_barcode(*, item_id: UUID, barcode: str | None) -> None:
     if products.lock_product(item.product_id).barcode not in (None, barcode):
         raise PermissionDenied("Replacing or removing a barcode needs the admin role.")
     update_item(item_id=item_id, barcode=barcode)
-
-
-def _lock_outlet(outlet_id: UUID) -> Outlet:
-    """Serialise item creation per outlet, for the duplicate check and the item limit."""
-    return Outlet.objects.select_for_update(no_key=True).get(id=outlet_id)
 
 
 def _require_item_capacity(outlet: Outlet, *, new_item_count: int) -> None:

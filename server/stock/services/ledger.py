@@ -1,4 +1,4 @@
-"""The only code that changes an item's quantity.
+"""The only code that changes an existing item's quantity.
 
 An item's quantity is its latest count plus the movements that occurred after that count.
 Callers hold the item's row lock, from `lock_item` or `lock_items`.

@@ -1,13 +1,9 @@
-from collections.abc import Iterable
-from typing import Any
 from uuid import UUID
 
 from django.core.files.storage import default_storage
 from django.http import FileResponse, Http404
 from drf_spectacular.types import OpenApiTypes
-from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.parsers import MultiPartParser
-from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -15,6 +11,7 @@ from rest_framework.views import APIView
 from accounts.access import authorize_outlet
 from core.idempotency import WriteOutcome, apply_once
 from core.schema import describe_operation
+from core.views import FileView
 from stock import selectors
 from stock.photo_encoding import encode_photo
 from stock.photo_paths import get_photo_path, get_photo_urls, get_thumbnail_path
@@ -50,27 +47,13 @@ class ItemPhotoView(APIView):
         return Response(urls, status=outcome.status_code)
 
 
-class IgnoreAcceptNegotiation(DefaultContentNegotiation):
-    """Image loaders send `Accept: image/*`, which DRF's JSON renderer would refuse with 406."""
-
-    def select_renderer(
-        self, request: Request, renderers: Iterable[BaseRenderer], format_suffix: Any = None
-    ) -> tuple[BaseRenderer, str]:
-        renderer = next(iter(renderers))
-        return renderer, renderer.media_type
-
-
-class PhotoView(APIView):
-    content_negotiation_class = IgnoreAcceptNegotiation
-
+class PhotoView(FileView):
     @describe_operation("getPhoto", responses=JPEG_RESPONSES)
     def get(self, request: Request, photo_id: UUID) -> FileResponse:
         return _build_jpeg_response(get_photo_path(photo_id))
 
 
-class ThumbnailView(APIView):
-    content_negotiation_class = IgnoreAcceptNegotiation
-
+class ThumbnailView(FileView):
     @describe_operation("getThumbnail", responses=JPEG_RESPONSES)
     def get(self, request: Request, photo_id: UUID) -> FileResponse:
         return _build_jpeg_response(get_thumbnail_path(photo_id))
