@@ -16,7 +16,7 @@ BLANK_MARKERS = frozenset({"", "-", "--", "\N{EN DASH}", "\N{EM DASH}", "n/a", "
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
 ZERO_FRACTION_PATTERN = re.compile(r"([0-9]+)\.0{1,3}")
 GROUPED_NUMBER_PATTERN = re.compile(r"[+-]?[1-9][0-9]{0,2}([, ][0-9]{3})+(\.[0-9]+)?")
-AMBIGUOUS_NUMBER_PATTERN = re.compile(r"[1-9][0-9]{0,2},[0-9]{3}")
+AMBIGUOUS_NUMBER_PATTERN = re.compile(r"[1-9][0-9]{0,2}(?P<separator>[,.])[0-9]{3}")
 PLAIN_NUMBER_PATTERN = re.compile(r"[+-]?[0-9]+([.,][0-9]+)?")
 
 
@@ -52,7 +52,8 @@ def parse_integer(row: Row, column: Column, *, maximum: int, minimum: int = 0) -
     text = get_formatted_value(row, column)
     if text is None:
         return None
-    if row.may_use_decimal_comma and AMBIGUOUS_NUMBER_PATTERN.fullmatch(text):
+    ambiguous_match = AMBIGUOUS_NUMBER_PATTERN.fullmatch(text)
+    if ambiguous_match and ambiguous_match["separator"] in row.ambiguous_separators:
         raise RowError(RowErrorCode.AMBIGUOUS_NUMBER, column)
 
     if GROUPED_NUMBER_PATTERN.fullmatch(text):

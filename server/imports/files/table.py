@@ -27,8 +27,8 @@ class Row:
     number: int
     cells: dict[Column, str]
     has_extra_cells: bool
-    # Excel writes semicolons in the regions where the comma is the decimal separator.
-    may_use_decimal_comma: bool
+    # The characters that can be either the decimal or the thousands separator in this file.
+    ambiguous_separators: str
 
     def get_cell(self, column: Column) -> str:
         return unescape_text(self.cells.get(column, ""))
@@ -59,6 +59,7 @@ class Table:
         ]
 
     def read_rows(self, selected: Mapping[Column, Heading]) -> list[Row]:
+        ambiguous_separators = self._get_ambiguous_separators()
         rows: list[Row] = []
         for number, cells in islice(self._read_records(), self.heading_row_number, None):
             if not "".join(cells).strip() or cells == self.heading_cells:
@@ -75,8 +76,15 @@ class Table:
                 if heading.index < len(cells)
             }
             has_extra_cells = bool("".join(cells[len(self.heading_cells) :]).strip())
-            rows.append(Row(number, values, has_extra_cells, self.delimiter == ";"))
+            rows.append(Row(number, values, has_extra_cells, ambiguous_separators))
         return rows
+
+    def _get_ambiguous_separators(self) -> str:
+        """Excel writes semicolons in the regions where 1.000,5 means 1,000.5."""
+        if self.delimiter != ";":
+            return ""
+        # Per-store columns mark a Loyverse export, which writes 19 as 19.000.
+        return "," if self.list_stores() else ",."
 
     def _read_records(self) -> Iterator[tuple[int, list[str]]]:
         number = 0

@@ -13,7 +13,7 @@ from imports.tests.helpers import (
 CLEAN_FILE = 'Name,Category,Quantity\nMoët,Liquor,3\n"Kopi, O",Drinks,19\n'
 FILE_VARIANTS = {
     "clean": CLEAN_FILE,
-    "semicolons": "Name;Category;Quantity\nMoët;Liquor;3,00\nKopi, O;Drinks;19.000\n",
+    "semicolons": "Name;Category;Quantity\nMoët;Liquor;3,00\nKopi, O;Drinks;19.0\n",
     "tabs": "Name\tCategory\tQuantity\nMoët\tLiquor\t3\nKopi, O\tDrinks\t19",
     "byte-order mark": CLEAN_FILE.encode("utf-8-sig"),
     "utf-16": CLEAN_FILE.encode("utf-16"),
@@ -103,12 +103,26 @@ def test_number_spelling_is_read(admin_api, outlet, text):
 
 @pytest.mark.parametrize(
     ("text", "expected_code"),
-    [("19,000", "ambiguous_number"), ("2,5", "fractional_number"), ("12 ctn", "invalid_number")],
+    [
+        ("19,000", "ambiguous_number"),
+        ("35.000", "ambiguous_number"),
+        ("2,5", "fractional_number"),
+        ("12 ctn", "invalid_number"),
+    ],
 )
 def test_unclear_number_is_refused(admin_api, outlet, text, expected_code):
     response = post_import(admin_api, "items", f"Name;Category;Qty\nA;Beer;{text}\n", outlet)
 
     assert list_errors(response) == [(2, "quantity", expected_code)]
+
+
+@pytest.mark.parametrize("delimiter", ",;")
+def test_loyverse_quantity_has_a_decimal_point(admin_api, outlet, delimiter):
+    content = "Name,Category,In stock [Bangsar]\nA,Beer,19.000\n".replace(",", delimiter)
+
+    response = post_import(admin_api, "items", content, outlet)
+
+    assert list_created(response, "quantity") == [19]
 
 
 def test_unread_headings_are_reported(admin_api, outlet):
