@@ -111,7 +111,7 @@ test.describe('with one outlet', () => {
     await page.getByRole('radio', { name: 'Customers' }).click();
     await chooseCsv(page, Buffer.from('Name,Phone\nRené,0123456789\n', 'latin1'));
     await page.getByRole('button', { name: 'Chinese' }).click();
-    await expect(page.getByText('The text is not in this language')).toBeVisible();
+    await expect(page.getByText('The text is not in the language chosen')).toBeVisible();
 
     await page.getByLabel('Language of the text').selectOption({ label: 'English or Malay' });
 

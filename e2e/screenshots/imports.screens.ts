@@ -67,7 +67,7 @@ test('customer import', async ({ page, capture }) => {
 test('file saved by Excel on Windows', async ({ page, capture }) => {
   await openAdminSection(page, 'Import');
   await chooseCsv(page, Buffer.from('Name,Category\nNescafé,Drinks\n', 'latin1'), 'stock.csv');
-  await expect(page.getByText('Which language is the text in?')).toBeVisible();
+  await expect(page.getByText('Which language is it in?')).toBeVisible();
   await capture('import-language');
 
   await page.getByRole('button', { name: 'Chinese' }).click();

@@ -53,8 +53,9 @@ export const imports = {
     savingHint: 'Keep the app open. A large file can take a minute.',
   },
   encoding: {
-    title: 'Which language is the text in?',
-    reason: 'Excel on Windows saved this file without saying. You see a preview next.',
+    title: 'Which language is it in?',
+    reason:
+      'This file was saved by Excel on Windows. Choose the language of its text, so that names are read correctly.',
     label: 'Language of the text',
     hint: 'If names look wrong, choose the other one.',
     'windows-1252': { name: 'English or Malay', example: 'Such as Moët or Nescafé' },
@@ -118,7 +119,7 @@ export const imports = {
     too_many_rows: 'The file has more than {{limit, number}} rows. Split it into smaller files.',
     unreadable_file: 'Save it as CSV or as an Excel workbook (.xlsx), without a password.',
     unknown_encoding:
-      'The text is not in this language. Choose the other one, or save the file as an Excel workbook (.xlsx).',
+      'The text is not in the language chosen below. Choose the other one, or save the file as an Excel workbook (.xlsx).',
     unclosed_quote:
       'A quotation mark in row {{rowNumber}} is never closed. Remove it and try again.',
     duplicate_heading:
