@@ -2763,21 +2763,6 @@ components:
       - duplicate_row
       - not_stocked
       type: string
-    ImportedBirthday:
-      type: object
-      properties:
-        day:
-          type: integer
-        month:
-          type: integer
-        year:
-          type:
-          - integer
-          - 'null'
-      required:
-      - day
-      - month
-      - year
     ImportedCustomer:
       type: object
       properties:
@@ -2791,7 +2776,7 @@ components:
           - 'null'
         birthday:
           oneOf:
-          - $ref: '#/components/schemas/ImportedBirthday'
+          - $ref: '#/components/schemas/Birthday'
           - type: 'null'
         points:
           type: integer
