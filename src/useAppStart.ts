@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { customerResponseHandlers, useDirectorySync } from './features/customers';
 import { stockResponseHandlers, usePhotoUploader } from './features/stock';
+import { useLanguageSync } from './hooks/useLanguage';
 import type { DeviceServices } from './services/device';
 import { startServices } from './services/startServices';
 
@@ -16,6 +17,7 @@ interface AppStart {
 export function useAppStart(device: DeviceServices, apiUrl: string): AppStart {
   const [status, setStatus] = useState<AppStart['status']>('starting');
   const [attemptCount, setAttemptCount] = useState(0);
+  useLanguageSync();
   usePhotoUploader(device, status === 'ready');
   useDirectorySync(status === 'ready', device.crashReporter);
 

@@ -3,6 +3,8 @@ import { initReactI18next } from 'react-i18next';
 
 import { formatInteger } from '../utils/numbers';
 import { en } from './en';
+import { ms } from './ms';
+import { zh } from './zh';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,7 +17,7 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, ms: { translation: ms }, zh: { translation: zh } },
   initAsync: false,
   // React renders strings as text. HTML exports escape their own values.
   interpolation: { escapeValue: false },

@@ -17,6 +17,7 @@ import { ReportsScreen, reportsScreens, reportsSheets } from '../features/report
 import { StockScreen, stockScreens, stockSheets } from '../features/stock';
 import { syncScreens, syncSheets } from '../features/sync';
 import { useIsAdmin, useProfile } from '../stores/session';
+import { LanguageBoundary } from './LanguageBoundary';
 import { TabBar } from './TabBar';
 
 // "Contained" keeps a sheet inside the app's view on iOS, so toasts and dialogs draw above it.
@@ -37,6 +38,8 @@ function StockTab() {
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
+  // The tabs are the only signed-in screens that stay mounted under the language sheet.
+  screenLayout: ({ children }) => <LanguageBoundary>{children}</LanguageBoundary>,
   screenOptions: { headerShown: false },
   screens: {
     Stock: StockTab,

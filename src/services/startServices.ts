@@ -3,6 +3,7 @@ import type { AxiosResponse } from 'axios';
 import { AppState } from 'react-native';
 
 import { useConnectivityStore } from '../stores/connectivity';
+import { useLanguageStore } from '../stores/language';
 import { useSelectedOutletStore } from '../stores/selectedOutlet';
 import { getSession } from '../stores/session';
 import { configureHttpClient } from './api/httpClient';
@@ -34,6 +35,7 @@ export async function startServices({
     loadClock(),
     loadLastSyncTime(),
     loadQueue(),
+    useLanguageStore.persist.rehydrate(),
     useSelectedOutletStore.persist.rehydrate(),
   ]);
   await restoreSession(device);

@@ -9,6 +9,11 @@ export const auth = {
   everythingSent: 'Everything is sent',
   version: 'Version {{version}}',
   roles: { admin: 'Admin', worker: 'Worker' },
+  language: {
+    title: 'Language',
+    change: 'Change language, now {{name}}',
+    followPhone: 'Same as the phone',
+  },
   forgotPassword: {
     link: 'Forgot password?',
     title: 'Reset your password',

@@ -15,7 +15,9 @@ import {
   Sheet,
   Text,
 } from '../../../components/shared';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useFailedWrites, useOwnUploads, useWaitingWrites } from '../../../hooks/useQueuedWrites';
+import { LANGUAGE_NAMES } from '../../../i18n/languages';
 import { useDevice } from '../../../services/device';
 import { signOut } from '../../../services/session';
 import { useProfile } from '../../../stores/session';
@@ -27,6 +29,7 @@ export function AccountSheet() {
   const navigation = useNavigation();
   const device = useDevice();
   const profile = useProfile();
+  const language = useLanguage();
   const getOutletName = useOutletNames();
   const unsentCount = useWaitingWrites().length + useFailedWrites().length + useOwnUploads().length;
   if (!profile) return null;
@@ -52,6 +55,13 @@ export function AccountSheet() {
           subtitle={joinDetails(outletName, profile.email)}
           leading={<Avatar name={profile.displayName} />}
           trailing={<Badge label={t(`auth.roles.${profile.role}`)} />}
+        />
+        <Row
+          title={t('auth.language.title')}
+          subtitle={LANGUAGE_NAMES[language]}
+          leading={<IconTile content={{ icon: 'translate' }} tone="primary" />}
+          trailing={<Icon name="chevron-right" />}
+          onPress={() => navigation.dispatch(StackActions.replace('Language'))}
         />
         <Row
           title={t('auth.sync')}

@@ -12,6 +12,7 @@ import { useSessionStore } from '../../../stores/session';
 import { spacing } from '../../../theme';
 import { buildEmailRule } from '../../../utils/validation';
 import { WaitingWritesNotice } from '../../sync';
+import { LanguageButton } from '../components/LanguageButton';
 import { SignInPage } from '../components/SignInPage';
 import { passwordRule } from '../utils/passwordRule';
 
@@ -67,6 +68,7 @@ export function SignInScreen() {
           style={styles.forgotPassword}
         />
       </Card>
+      <LanguageButton />
     </SignInPage>
   );
 }

@@ -84,7 +84,10 @@ export function useAddItemForm(params: AddItemParams) {
       };
     }
     return {
-      message: t('stock.form.added', { name, count: newItems.length }),
+      message:
+        newItems.length === 1
+          ? t('stock.form.added', { name })
+          : t('stock.form.addedToOutlets', { name, count: newItems.length }),
       isPending: newItems.some(({ status }) => status === 'pending'),
     };
   }

@@ -1,0 +1,60 @@
+import type { Translation } from '../translation';
+
+export const activity: Translation['activity'] = {
+  visitors: 'Pengunjung',
+  newCustomers: 'Pelanggan baru',
+  registeredToday: 'Daftar hari ini',
+  registeredThatDay: 'Daftar hari itu',
+  earned: 'Dapat mata',
+  redeemed: 'Tebus mata',
+  visitCount: '{{count, number}} kunjungan',
+  eventCount: '{{count, number}} kali',
+  pointCount: '{{count, number}} mata',
+  byOutlet: 'Ikut cawangan',
+  outlet: {
+    visitors: 'pengunjung',
+    registered: '{{count, number}} baru',
+    earned: '{{count, number}} dapat mata',
+    redeemed: '{{count, number}} tebus',
+  },
+  visits: {
+    title: 'Kunjungan hari tersebut',
+    crossOutletCount: '{{count, number}} dari cawangan lain',
+    crossOutlet: 'Cawangan lain',
+    voided: 'Dibatalkan',
+    earned: '+{{count, number}} mata',
+    deletedCustomer: 'Pelanggan dipadam',
+    empty: 'Tiada kunjungan',
+    emptyHint: 'Daftar pelanggan, kemudian rekod kunjungan mereka.',
+  },
+  birthdays: {
+    title: 'Hari lahir bulan ini',
+    seeAll: 'Semua {{count, number}}',
+    customerCount: '{{count, number}} pelanggan',
+    tomorrow: 'Esok',
+    inDays: '{{count, number}} hari lagi',
+    range: 'Hari',
+    wholeMonth: 'Sebulan',
+    fromToday: 'Dari hari ini',
+    homeOutlet: 'Cawangan asal',
+    none: 'Tiada hari lahir bulan ini',
+    noneLeft: 'Tiada lagi hari lahir bulan ini',
+    noneHint: 'Pelanggan muncul di sini pada bulan kelahiran mereka.',
+    noMatch: 'Tiada hari lahir yang sepadan',
+    showAll: 'Tunjuk semua hari lahir',
+    optedOut: 'Tiada tawaran',
+    call: 'Hubungi {{name}}',
+    whatsApp: 'WhatsApp {{name}}',
+    cannotDial: 'Telefon ini tidak dapat membuat panggilan. Nombornya {{phone}}.',
+    cannotOpenWhatsApp: 'WhatsApp tidak dapat dibuka. Nombornya {{phone}}.',
+    greeting: {
+      today: 'Selamat hari lahir daripada kami semua di {{outlet}}! Jemput singgah lagi.',
+      todayNamed:
+        'Selamat hari lahir, {{name}}, daripada kami semua di {{outlet}}! Jemput singgah lagi.',
+      month:
+        'Selamat menyambut bulan kelahiran daripada kami semua di {{outlet}}! Jemput singgah lagi.',
+      monthNamed:
+        'Selamat menyambut bulan kelahiran, {{name}}, daripada kami semua di {{outlet}}! Jemput singgah lagi.',
+    },
+  },
+};
