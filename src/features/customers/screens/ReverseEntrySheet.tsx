@@ -53,8 +53,8 @@ export function ReverseEntrySheet({ route }: StaticScreenProps<{ entry: PointsEn
       submitTone="danger"
       isOnlineOnly
     >
-      <TextField {...form.bindField('reason')} label={t('customers.fields.optionalReason')} />
       <BalancePreview balance={customer?.pointsBalance} change={-entry.points} tone="primary" />
+      <TextField {...form.bindField('reason')} label={t('customers.fields.optionalReason')} />
     </FormSheet>
   );
 }

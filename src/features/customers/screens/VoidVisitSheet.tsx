@@ -117,7 +117,6 @@ export function VoidVisitSheet({ route }: StaticScreenProps<Params>) {
           onSubmitEditing={form.submit}
         />
       )}
-      <TextField {...form.bindField('reason')} label={t('customers.fields.optionalReason')} />
       <BalancePreview
         balance={customer?.pointsBalance}
         change={hasPreview && !isRefused ? balanceAfter - balance : null}
@@ -133,6 +132,7 @@ export function VoidVisitSheet({ route }: StaticScreenProps<Params>) {
           }
         />
       )}
+      <TextField {...form.bindField('reason')} label={t('customers.fields.optionalReason')} />
     </FormSheet>
   );
 }

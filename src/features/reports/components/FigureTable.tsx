@@ -33,6 +33,8 @@ export function FigureHeadings({ columns, nameHeading }: HeadingProps) {
           key={column}
           variant="captionStrong"
           color="secondaryText"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={[styles.cell, { flex: weight }]}
         >
           {t(`reports.shortColumns.${column}`)}
@@ -130,6 +132,6 @@ export function FigureTable<Column extends FigureName>({
 const styles = StyleSheet.create({
   row: { rowGap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  inlineName: { flex: 9 },
+  inlineName: { flex: 5.5 },
   cell: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -2,8 +2,10 @@ import { i18n } from '../../../i18n';
 import type { StockReportRow } from '../../../services/api';
 import { formatAmount } from '../../../utils/money';
 import { formatInteger, formatSignedInteger } from '../../../utils/numbers';
+import { measureText } from './measureText';
 
-const MIN_COLUMN_LENGTH = 4;
+const MIN_TEXT_WIDTH_EM = 2;
+const COLUMN_GAP_EM = 0.6;
 
 export const STOCK_FIGURES = [
   'openingQuantity',
@@ -34,22 +36,22 @@ export function formatFigure(name: FigureName | 'soldQuantity', value: number): 
 
 export interface WeightedColumn<Name extends FigureName> {
   name: Name;
-  /** The column's share of a row's width, in characters. */
+  /** The column's share of a row's width, in em. */
   weight: number;
 }
 
-/** Weights each column by its longest text, so that large figures fit on a narrow phone. */
+/** Weights each column by its widest text, so that large figures fit on a narrow phone. */
 export function weighColumns<Name extends FigureName>(
   names: readonly Name[],
   records: Record<NoInfer<Name>, number>[],
 ): WeightedColumn<Name>[] {
   return names.map((name) => {
     const heading = i18n.t(`reports.shortColumns.${name as FigureName}`);
-    const maxLength = records.reduce(
-      (length, record) => Math.max(length, formatFigure(name, record[name]).length),
-      Math.max(heading.length, MIN_COLUMN_LENGTH),
+    const maxWidth = records.reduce(
+      (width, record) => Math.max(width, measureText(formatFigure(name, record[name]))),
+      Math.max(measureText(heading), MIN_TEXT_WIDTH_EM),
     );
-    return { name, weight: maxLength + 1 };
+    return { name, weight: maxWidth + COLUMN_GAP_EM };
   });
 }
 

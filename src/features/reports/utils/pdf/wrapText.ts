@@ -1,17 +1,5 @@
-/**
- * The PDF breaks its own lines, so that each row's height is known whichever font the phone has.
- * Widths are upper estimates for sans-serif fonts, in em.
- */
-
-const CHARACTER_WIDTHS: [RegExp, number][] = [
-  [/\p{M}/u, 0],
-  [/[ .,:;'!|()ijlftrI/-]/, 0.38],
-  [/[mwMW@%]/, 1],
-  [/[a-z0-9]/, 0.58],
-  [/[\p{ASCII}\p{Script=Latin}]/u, 0.76],
-  [/\p{Script=Han}/u, 1],
-];
-const DEFAULT_CHARACTER_WIDTH = 1.3;
+/** The PDF breaks its own lines, so that each row's height is known whichever font the phone has. */
+import { measureText } from '../measureText';
 
 /** A Chinese character, or a run of other characters with the spaces after it. */
 const WORD_PATTERN = /\p{Script=Han} *|[^\p{Script=Han} ]+ */gu;
@@ -34,19 +22,4 @@ export function wrapText(text: string, maxWidthEm: number): string[] {
     line += segment;
   }
   return [...lines, line.trimEnd()];
-}
-
-function measureText(text: string): number {
-  return [...text].reduce((width, character) => width + measureCharacter(character), 0);
-}
-
-const widthByCharacter = new Map<string, number>();
-
-function measureCharacter(character: string): number {
-  const width =
-    widthByCharacter.get(character) ??
-    CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ??
-    DEFAULT_CHARACTER_WIDTH;
-  widthByCharacter.set(character, width);
-  return width;
 }
