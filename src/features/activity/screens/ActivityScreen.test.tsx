@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Activity, Customer } from '../../../services/api';
 import { createFakeDevice } from '../../../testing/fakeDevice';

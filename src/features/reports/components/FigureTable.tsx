@@ -1,17 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RowGroup, Text } from '../../../components/shared';
 import { spacing, type ColorName } from '../../../theme';
 import { formatFigure, weighColumns, type FigureName, type WeightedColumn } from '../utils/figures';
 
-/** Up to this many figures fit beside a row's name at 320 dp. With more, the name is above them. */
 const MAX_INLINE_COLUMN_COUNT = 3;
+/** In dp at the default font scale. */
+const MIN_INLINE_WINDOW_WIDTH = 320;
 
 const FIGURE_COLORS: Partial<Record<FigureName, ColorName>> = {
   inQuantity: 'success',
   outQuantity: 'danger',
 };
+
+/** Whether a row's figures fit beside its name. Otherwise the name is above them. */
+function useIsInline(columnCount: number): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return columnCount <= MAX_INLINE_COLUMN_COUNT && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
+}
 
 interface HeadingProps {
   columns: WeightedColumn<FigureName>[];
@@ -21,9 +28,10 @@ interface HeadingProps {
 
 export function FigureHeadings({ columns, nameHeading }: HeadingProps) {
   const { t } = useTranslation();
+  const isInline = useIsInline(columns.length);
   return (
     <View aria-hidden style={[styles.row, styles.line]}>
-      {columns.length <= MAX_INLINE_COLUMN_COUNT && (
+      {isInline && (
         <Text variant="captionStrong" color="secondaryText" style={styles.inlineName}>
           {nameHeading}
         </Text>
@@ -63,7 +71,7 @@ export function FigureRow<Column extends FigureName>({
   isTotal = false,
 }: RowProps<Column>) {
   const { t } = useTranslation();
-  const isInline = columns.length <= MAX_INLINE_COLUMN_COUNT;
+  const isInline = useIsInline(columns.length);
   const cells = columns.map(({ name: column, weight }) => {
     const heading = t(`reports.columns.${column as FigureName}`);
     return { column, weight, heading, text: formatFigure(column, figures[column]) };
@@ -131,7 +139,8 @@ export function FigureTable<Column extends FigureName>({
 
 const styles = StyleSheet.create({
   row: { rowGap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  inlineName: { flex: 5.5 },
+  // The gap keeps apart the figures that shrink to fill their cells.
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
+  inlineName: { flex: 5 },
   cell: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
