@@ -1,6 +1,6 @@
 import { createOutlet, listItems, searchCustomers } from '../src/services/api/generated';
 import { ADMIN, expect, signIn, test } from './support';
-import { chooseCsv, openAdminSection, readSharedText } from './support/admin';
+import { chooseCsv, chooseFile, openAdminSection, readSharedText } from './support/admin';
 
 const ITEMS_CSV =
   'Name,Category,Unit,In stock\nMilo 240ml,Drinks,can,24\nTwisties,Snacks,pack,-3\n';
@@ -49,6 +49,27 @@ test.describe('with one outlet', () => {
     const { data } = await searchCustomers({ client: adminClient, body: { query: '6789' } });
     expect(data.results).toMatchObject([
       { name: '陈美玲', phone: '+60123456789', pointsBalance: 120 },
+    ]);
+  });
+
+  test('an Excel file with phones saved as numbers is imported', async ({
+    page,
+    server,
+    adminClient,
+  }) => {
+    const buffer = await server.buildWorkbook([
+      ['Name', 'Phone', 'Points'],
+      ['Aisyah', 123456789, 120],
+    ]);
+    await page.getByRole('radio', { name: 'Customers' }).click();
+    await chooseFile(page, { name: 'members.xlsx', mimeType: 'application/octet-stream', buffer });
+
+    await page.getByRole('button', { name: 'Import 1 customer' }).click();
+
+    await expect(page.getByText('1 customer imported')).toBeVisible();
+    const { data } = await searchCustomers({ client: adminClient, body: { query: '6789' } });
+    expect(data.results).toMatchObject([
+      { name: 'Aisyah', phone: '+60123456789', pointsBalance: 120 },
     ]);
   });
 

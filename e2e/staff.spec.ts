@@ -6,7 +6,6 @@ import {
   openAdminSection,
   readSharedText,
   setPassword,
-  simulateMailFailure,
   submitInvitation,
 } from './support/admin';
 
@@ -41,13 +40,14 @@ test('an address that is in use is refused beside its field', async ({ page, arr
   );
 });
 
-test('when the e-mail fails, the shared link sets the password', async ({
+test('when the mail server rejects the invitation, the shared link sets the password', async ({
   page,
+  server,
   arrange,
   connectAs,
 }) => {
   await arrange.createOutlet();
-  await simulateMailFailure(page);
+  await server.rejectMail();
   await signIn(page, ADMIN);
   await openAdminSection(page, 'Staff');
   await submitInvitation(page, SITI);

@@ -1,4 +1,6 @@
 from collections.abc import Iterable
+from contextlib import ExitStack
+from io import BytesIO
 from threading import Lock
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
@@ -6,10 +8,12 @@ from django.contrib.auth.hashers import make_password
 from django.core import mail
 from django.db import connection
 from flask import Flask, Response, jsonify, request
+from openpyxl import Workbook  # type: ignore[import-untyped]  # It ships no stubs.
 from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
 from accounts.models import Staff
 from config.wsgi import application as api_application
+from e2e_server.rejecting_smtp import use_rejecting_smtp_server
 from e2e_server.scratch_database import ScratchDatabase
 
 
@@ -30,6 +34,7 @@ def create_application() -> WSGIApplication:
 def _create_control() -> Flask:
     control = Flask(__name__)
     database = ScratchDatabase()
+    test_overrides = ExitStack()
 
     @control.post("/reset")
     def reset_database() -> Response:
@@ -38,6 +43,7 @@ def _create_control() -> Flask:
         else:
             database.reset_to_empty()
         mail.outbox = []
+        test_overrides.close()
         return jsonify({})
 
     @control.post("/staff")
@@ -58,6 +64,20 @@ def _create_control() -> Flask:
         return jsonify(
             [{"to": sent.to, "subject": sent.subject, "body": sent.body} for sent in mail.outbox]
         )
+
+    @control.post("/mail/rejection")
+    def reject_mail() -> Response:
+        test_overrides.enter_context(use_rejecting_smtp_server())
+        return jsonify({})
+
+    @control.post("/workbook")
+    def build_workbook() -> Response:
+        workbook = Workbook()
+        for row in request.get_json():
+            workbook.worksheets[0].append(row)
+        content = BytesIO()
+        workbook.save(content)
+        return Response(content.getvalue(), mimetype="application/octet-stream")
 
     @control.teardown_request
     def release_connection(_error: BaseException | None) -> None:

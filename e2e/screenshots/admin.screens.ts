@@ -2,7 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { inviteStaff, listOutlets, updateOutlet } from '../../src/services/api/generated';
 import { ADMIN, expect, signIn } from '../support';
-import { openAdminSection, simulateMailFailure, submitInvitation } from '../support/admin';
+import { openAdminSection, submitInvitation } from '../support/admin';
 import { test } from '../support/screenshotFixtures';
 
 const LONG_NAME = 'Nur Syafiqah Balqis binti Mohamad Zulkarnain Abdullah';
@@ -26,7 +26,7 @@ test('outlets', async ({ page, capture, arrange, adminClient }) => {
   await capture('admin-outlet-deactivation');
 });
 
-test('staff', async ({ page, context, capture, arrange, adminClient }) => {
+test('staff', async ({ page, server, context, capture, arrange, adminClient }) => {
   const [outlet] = (await listOutlets({ client: adminClient })).data.results;
   await arrange.createWorker(
     { id: outlet?.id ?? '' },
@@ -52,7 +52,7 @@ test('staff', async ({ page, context, capture, arrange, adminClient }) => {
   await capture('admin-invitation-sent');
   await page.getByRole('button', { name: 'Done' }).click();
 
-  await simulateMailFailure(page);
+  await server.rejectMail();
   await submitInvitation(page, { name: 'Siti', email: ADMIN.email, outletName: 'Cheras' });
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('admin-staff-form');

@@ -22,15 +22,6 @@ export async function submitInvitation(
   await page.getByRole('button', { name: 'Send invitation' }).click();
 }
 
-/** Makes the server's next invitations report that the e-mail was not sent. */
-export async function simulateMailFailure(page: Page): Promise<void> {
-  await page.route('**/staff', async (route) => {
-    if (route.request().method() !== 'POST') return route.fallback();
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), emailSent: false } });
-  });
-}
-
 /** Waits for mail to `email`, and returns the link in the latest one. */
 export async function getMailedLink(server: TestServer, email: string): Promise<string> {
   const listMail = async () => (await server.listMail()).filter(({ to }) => to.includes(email));
@@ -56,14 +47,21 @@ export async function setPassword(page: Page, link: string, password: string): P
 }
 
 /** Picks a CSV file with this content, from the Import screen. */
-export async function chooseCsv(
+export function chooseCsv(
   page: Page,
   content: string | Buffer,
   name = 'import.csv',
 ): Promise<void> {
+  return chooseFile(page, { name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+export async function chooseFile(
+  page: Page,
+  file: { name: string; mimeType: string; buffer: Buffer },
+): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose file' }).click();
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await (await chooser).setFiles(file);
 }
 
 /** Clicks `control`, and returns the text that it hands to the share sheet. */

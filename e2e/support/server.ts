@@ -18,6 +18,10 @@ export interface TestServer {
   control: AxiosInstance;
   /** Returns the mail that the server has sent during this test. */
   listMail: () => Promise<Mail[]>;
+  /** For the rest of this test, sends mail to an SMTP server that rejects it. */
+  rejectMail: () => Promise<void>;
+  /** Returns an XLSX file with these rows. */
+  buildWorkbook: (rows: (string | number)[][]) => Promise<Buffer>;
   stop: () => Promise<void>;
 }
 
@@ -39,6 +43,9 @@ export async function startServer(): Promise<TestServer> {
     origin,
     control,
     listMail: async () => (await control.get<Mail[]>('/mail')).data,
+    rejectMail: () => control.post('/mail/rejection'),
+    buildWorkbook: async (rows) =>
+      (await control.post<Buffer>('/workbook', rows, { responseType: 'arraybuffer' })).data,
     stop: async () => {
       child.stdin.end();
       await exited;
