@@ -34,6 +34,14 @@ const baseZones = [
   },
 ];
 
+// These pass the type check, Jest and the browser, and throw on a phone.
+const hermesRestrictions = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['server/', '.output/', '**/.expo/', '**/dist/', 'src/services/api/generated/']),
   expoConfig,
@@ -45,6 +53,7 @@ module.exports = defineConfig([
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.{ts,tsx}', '**/testing/**'],
     rules: {
+      'no-restricted-properties': ['error', ...hermesRestrictions],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

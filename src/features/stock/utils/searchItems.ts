@@ -2,6 +2,7 @@ import type { Category, Item } from '../../../services/api';
 
 // A shorter number is a size, such as 320 or 1664, and would match unrelated barcodes.
 const BARCODE_FRAGMENT_PATTERN = /^\S{6,}$/;
+const NON_ASCII_PATTERN = /[^ -~]/;
 
 /** Keeps the rows whose name has every word of `query`, in any case and order, or whose barcode has it. */
 export function searchItems<
@@ -22,8 +23,7 @@ export function searchItems<
 
 /** Drops case, accents, full-width forms and apostrophes, which iOS types curled. */
 function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'\u2018\u2019]/g, '')
-    .toLowerCase();
+  // `normalize` calls into Java on Android, which is too slow for every row at every keystroke.
+  const decomposedText = NON_ASCII_PATTERN.test(text) ? text.normalize('NFKD') : text;
+  return decomposedText.replace(/[\u0300-\u036f'\u2018\u2019]/g, '').toLowerCase();
 }
