@@ -8,6 +8,15 @@ test('outlet switcher', async ({ page, capture }) => {
   await capture('outlet-switcher');
 });
 
+test('outlet pill beside the longest title', async ({ page, capture }) => {
+  await signIn(page, ADMIN);
+  await page.getByRole('button', { name: /Switch outlet/ }).click();
+  await page.getByRole('radio', { name: 'All outlets' }).click();
+  await page.getByRole('tab', { name: 'Customers' }).click();
+  await expect(page.getByRole('button', { name: /points/ }).first()).toBeVisible();
+  await capture('outlet-pill');
+});
+
 test('account sheet', async ({ page, capture }) => {
   await signIn(page, ADMIN);
   await page.getByRole('button', { name: 'Account' }).click();

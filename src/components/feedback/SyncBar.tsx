@@ -10,72 +10,72 @@ import {
 } from '../../hooks/useQueuedWrites';
 import { useIsOnline } from '../../stores/connectivity';
 import { useIsAdmin } from '../../stores/session';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { joinDetails } from '../../utils/text';
-import { Icon } from '../shared/Icon';
+import { Icon, type IconName } from '../shared/Icon';
 import { Text } from '../shared/Text';
 import { Touchable } from '../shared/Touchable';
 
 /** Shown under every header while the phone is offline, or writes are delayed or have failed. */
 export function SyncBar() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const styles = useStyles();
   const isOnline = useIsOnline();
+  const isAdmin = useIsAdmin();
   const waitingWrites = useWaitingWrites();
   const failedUploads = useOwnUploads().filter((upload) => upload.failure);
   const failedCount = useFailedWrites().length + failedUploads.length + useUnreadableWriteCount();
   const otherCount = useOtherAccountsWrites().length;
-  const isAdmin = useIsAdmin();
-  const count = waitingWrites.length;
   // A write that is on its first attempt shows no bar, which would flash at every sale.
   const isDelayed = !isOnline || waitingWrites.some((write) => write.serverErrorCount > 0);
 
-  function renderBar(icon: 'alert-circle-outline' | 'cloud-off-outline' | 'sync', text: string) {
-    const isFailure = icon === 'alert-circle-outline';
-    const color = isFailure ? 'onTone' : 'onHeader';
-    return (
-      <Touchable
-        aria-live="polite"
-        hitSlop={6}
-        onPress={() => navigation.navigate('Sync')}
-        style={[styles.bar, isFailure && styles.failedBar]}
-      >
-        <Icon name={icon} size={18} color={color} />
-        <Text variant="label" color={color} style={styles.text}>
-          {text}
-        </Text>
-        <Icon name="chevron-right" size={18} color={color} />
-      </Touchable>
-    );
-  }
+  const delayedText = joinDetails(
+    !isOnline && t('common.statusBar.offline'),
+    waitingWrites.length > 0 && t('common.statusBar.waiting', { count: waitingWrites.length }),
+  );
+  const failedText = joinDetails(
+    t('common.statusBar.failed'),
+    t('common.statusBar.failedCount', { count: failedCount }),
+  );
 
   return (
     <>
-      {isDelayed &&
-        renderBar(
-          isOnline ? 'sync' : 'cloud-off-outline',
-          joinDetails(
-            !isOnline && t('common.statusBar.offline'),
-            count > 0 && t('common.statusBar.waiting', { count }),
-          ),
-        )}
-      {isAdmin && otherCount > 0 && renderBar('sync', t('sync.others.bar', { count: otherCount }))}
-      {failedCount > 0 &&
-        renderBar(
-          'alert-circle-outline',
-          joinDetails(
-            t('common.statusBar.failed'),
-            t('common.statusBar.failedCount', { count: failedCount }),
-          ),
-        )}
+      {isDelayed && <SyncLink icon={isOnline ? 'sync' : 'cloud-off-outline'} text={delayedText} />}
+      {isAdmin && otherCount > 0 && (
+        <SyncLink icon="sync" text={t('sync.others.bar', { count: otherCount })} />
+      )}
+      {failedCount > 0 && <SyncLink icon="alert-circle-outline" text={failedText} isFailure />}
     </>
+  );
+}
+
+interface SyncLinkProps {
+  icon: IconName;
+  text: string;
+  isFailure?: boolean;
+}
+
+function SyncLink({ icon, text, isFailure = false }: SyncLinkProps) {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const color = isFailure ? 'onTone' : 'onHeader';
+  return (
+    <Touchable
+      aria-live="polite"
+      onPress={() => navigation.navigate('Sync')}
+      style={[styles.bar, isFailure && styles.failedBar]}
+    >
+      <Icon name={icon} size={18} color={color} />
+      <Text variant="label" color={color} style={styles.text}>
+        {text}
+      </Text>
+      <Icon name="chevron-right" size={18} color={color} />
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
-    minHeight: 36,
+    minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

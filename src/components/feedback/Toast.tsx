@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 
@@ -9,6 +10,8 @@ import { Icon, type IconName } from '../shared/Icon';
 import { Text } from '../shared/Text';
 
 const VISIBILITY_MS = 3200;
+// Clears the tab bar, or the buttons at the foot of a screen.
+const FOOTER_CLEARANCE = 84;
 
 interface Toaster {
   showSuccess: (message: string, detail?: string) => void;
@@ -35,17 +38,25 @@ export function useToast(): Toaster {
 /** Toasts let touches through, so that one never delays the next tap at the counter. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const styles = useStyles();
   return (
-    <View style={styles.host}>
+    <View style={[styles.host, { bottom: Math.max(insets.bottom, keyboardHeight) }]}>
       <ToastMessage
         config={toastConfig}
-        topOffset={insets.top + spacing.sm}
+        position="bottom"
+        bottomOffset={FOOTER_CLEARANCE}
+        // The library's own keyboard avoidance works only on iOS.
+        avoidKeyboard={false}
         visibilityTime={VISIBILITY_MS}
         swipeable={false}
       />
     </View>
   );
+}
+
+export function hideToast(): void {
+  ToastMessage.hide();
 }
 
 function showToast(type: 'success' | 'error', message: string, detail?: string): void {
@@ -92,7 +103,7 @@ const toastConfig: ToastConfig = {
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  host: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
   card: {
     alignSelf: 'stretch',
     minHeight: 52,

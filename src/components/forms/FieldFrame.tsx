@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { useKeepInView } from '../shared/FieldScrollView';
 import { Text } from '../shared/Text';
 
 export interface FieldProps {
@@ -19,8 +20,11 @@ interface Props extends FieldProps {
 /** A field's label, outlined box and error. The control inside carries the accessible label. */
 export function FieldFrame({ label, error, hint, style, isFocused = false, children }: Props) {
   const styles = useStyles();
+  const field = useRef<View>(null);
+  useKeepInView(field, isFocused);
+  useKeepInView(field, Boolean(error));
   return (
-    <View style={[styles.field, style]}>
+    <View ref={field} style={[styles.field, style]}>
       <Text variant="label" color="secondaryText" aria-hidden>
         {label}
       </Text>

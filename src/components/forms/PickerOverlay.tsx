@@ -70,7 +70,8 @@ const styles = StyleSheet.create({
     left: 0,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view whose opacity is 0.
+    opacity: 0.01,
   },
   dialog: { borderRadius: radius.sheet, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

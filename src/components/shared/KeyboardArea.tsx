@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -12,8 +13,10 @@ interface Props {
 
 /** Fills the screen and shrinks above the keyboard, which edge-to-edge Android no longer does. */
 export function KeyboardArea({ children, style }: Props) {
+  // A screen under a sheet would otherwise be laid out again at every frame of the keyboard.
+  const isFocused = useIsFocused();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.area, style]}>
+    <KeyboardAvoidingView behavior="padding" enabled={isFocused} style={[styles.area, style]}>
       {children}
     </KeyboardAvoidingView>
   );

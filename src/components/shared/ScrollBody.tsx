@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../theme';
+import { FieldScrollView } from './FieldScrollView';
 
 interface Props {
   children: ReactNode;
@@ -15,14 +16,13 @@ export function ScrollBody({ children, onRefresh }: Props) {
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   return (
-    <ScrollView
+    <FieldScrollView
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}
     >
       {children}
-    </ScrollView>
+    </FieldScrollView>
   );
 }
 

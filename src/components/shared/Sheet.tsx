@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { hideToast } from '../feedback/Toast';
+import { FieldScrollView } from './FieldScrollView';
 import { IconButton } from './IconButton';
 import { KeyboardArea, useBottomPadding } from './KeyboardArea';
 import { Text } from './Text';
@@ -25,6 +27,8 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps) {
   const bottomPadding = useBottomPadding();
   const styles = useStyles();
   const close = () => navigation.goBack();
+  // The previous action's toast would cover this sheet's fields.
+  useEffect(() => hideToast(), []);
 
   return (
     <KeyboardArea style={styles.scrim}>
@@ -50,9 +54,7 @@ export function Sheet({ title, subtitle, footer, children }: SheetProps) {
           </View>
           <IconButton icon="close" color="text" label={t('common.close')} onPress={close} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardArea>

@@ -39,18 +39,13 @@ export function StaffFormScreen({ route }: StaticScreenProps<{ member?: StaffMem
     t(`auth.roles.${form.values.role}`),
     isWorker ? getOutletName(outletField.value) : t('outlets.all'),
   );
-  const outletError = outletField.error && (
-    <Banner tone="danger" icon="alert-circle" message={outletField.error} />
-  );
   const submitLabel = t(member ? 'common.save' : 'admin.staff.form.send');
 
   return (
     <DetailScreen
       title={t(member ? 'admin.staff.edit' : 'admin.staff.invite')}
       subtitle={assignment}
-      footer={
-        <SubmitArea form={form} submitLabel={submitLabel} errorContent={outletError} isOnlineOnly />
-      }
+      footer={<SubmitArea form={form} submitLabel={submitLabel} isOnlineOnly />}
     >
       <ScrollBody>
         <Card style={styles.card}>

@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/shared';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useIsAdmin } from '../../../stores/session';
 import { spacing } from '../../../theme';
-
-const MIN_WIDTH_FOR_ICONS = 360;
 
 /** The buttons wrap, so that the main one keeps its whole label on a narrow phone. */
 export function CounterButtons({ customerId }: { customerId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsNarrow();
   return (
     <View style={styles.buttons}>
       <Button

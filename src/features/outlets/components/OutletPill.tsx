@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../../components/shared';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useIsAdmin } from '../../../stores/session';
 import { createThemedStyles, radius, spacing, TOUCH_TARGET_SIZE } from '../../../theme';
 import { useOutletScope } from '../hooks/useOutletScope';
@@ -14,14 +15,21 @@ export function OutletPill() {
   const navigation = useNavigation();
   const styles = useStyles();
   const isAdmin = useIsAdmin();
+  const isNarrow = useIsNarrow();
   const hasOutlets = useActiveOutlets().length > 0;
   const { outlet, name } = useOutletScope();
   if (isAdmin ? !hasOutlets : !outlet) return null;
 
   const pill = (
     <View style={styles.pill}>
-      <Icon name="storefront" size={18} color="onHeader" />
-      <Text variant="label" color="onHeader" numberOfLines={1} style={styles.name}>
+      {!isNarrow && <Icon name="storefront" size={18} color="onHeader" />}
+      <Text
+        variant="label"
+        color="onHeader"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.1}
+        style={styles.name}
+      >
         {name}
       </Text>
       {isAdmin && <Icon name="chevron-down" size={18} color="onHeader" />}
@@ -46,7 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
     backgroundColor: colors.headerControl,

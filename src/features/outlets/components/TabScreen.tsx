@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncBar } from '../../../components/feedback';
-import { Text, Touchable } from '../../../components/shared';
+import { KeyboardArea, Text, Touchable } from '../../../components/shared';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useProfile } from '../../../stores/session';
 import { createThemedStyles, radius, spacing, TOUCH_TARGET_SIZE } from '../../../theme';
@@ -14,6 +14,9 @@ import { OUTLETS_QUERY_KEY } from '../hooks/useOutlets';
 import { useSettings } from '../hooks/useSettings';
 import { OutletGate } from './OutletGate';
 import { OutletPill } from './OutletPill';
+
+// A larger title would leave no room for the outlet's name.
+const MAX_TITLE_SCALE = 1.1;
 
 interface Props {
   title: string;
@@ -36,10 +39,16 @@ export function TabScreen({ title, toolbar, needsOutlet = true, children }: Prop
   useSettings();
 
   return (
-    <View style={styles.screen}>
+    <KeyboardArea style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
         <View style={styles.titleBar}>
-          <Text role="heading" variant="title" color="onHeader" style={styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <OutletPill />
@@ -61,12 +70,12 @@ export function TabScreen({ title, toolbar, needsOutlet = true, children }: Prop
       <View style={styles.body}>
         {needsOutlet ? <OutletGate>{children}</OutletGate> : children}
       </View>
-    </View>
+    </KeyboardArea>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { backgroundColor: colors.background },
   header: { backgroundColor: colors.header, paddingBottom: spacing.sm },
   titleBar: {
     flexDirection: 'row',

@@ -6,7 +6,7 @@ import { shallow } from 'zustand/shallow';
 import { Row, RowValue } from '../../../components/shared';
 import { spacing } from '../../../theme';
 import { formatInteger } from '../../../utils/numbers';
-import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { isLowStock, type StockItem } from '../utils/items';
 import { formatUnit } from '../utils/units';
 import { ItemThumbnail } from './ItemThumbnail';

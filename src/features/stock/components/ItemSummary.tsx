@@ -8,7 +8,7 @@ import { toLocalDate } from '../../../utils/calendar';
 import { formatRelativeDate } from '../../../utils/dateFormat';
 import { formatInteger } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
-import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useItemUpload } from '../photos/usePhotoUploads';
 import { isLowStock, type StockItem } from '../utils/items';
 import { formatQuantity, formatUnit } from '../utils/units';

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, PendingBadge } from '../../../components/feedback';
 import { CardList, DetailScreen, Icon, SectionHeader, Text } from '../../../components/shared';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import {
   useFailedWrites,
   useOtherAccountsWrites,
@@ -24,9 +25,6 @@ import { WriteRow } from '../components/WriteRow';
 import { formatDateTime } from '../utils/describeWrite';
 import { groupFailedWrites } from '../utils/writeGroups';
 
-// On a narrower screen the badge would leave no room for the title.
-const MIN_WIDTH_FOR_BADGE = 360;
-
 const getWriteId = (write: { id: string }): string => write.id;
 const isStuck = (write: QueuedWrite): boolean => write.serverErrorCount >= MAX_SERVER_ERROR_COUNT;
 
@@ -43,13 +41,12 @@ export function SyncScreen() {
   const hasWaiting = waitingWrites.length + uploads.waiting.length > 0;
   const isEmpty = !hasFailures && !hasWaiting && otherWrites.length === 0;
 
-  const { width } = useWindowDimensions();
-  const pendingMark =
-    width < MIN_WIDTH_FOR_BADGE ? (
-      <Icon name="clock-outline" size={18} color="primary" />
-    ) : (
-      <PendingBadge />
-    );
+  // On a narrow screen the badge would leave no room for the title.
+  const pendingMark = useIsNarrow() ? (
+    <Icon name="clock-outline" size={18} color="primary" />
+  ) : (
+    <PendingBadge />
+  );
 
   const header = (
     <View style={styles.header}>
