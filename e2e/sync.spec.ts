@@ -4,6 +4,7 @@ import type { Credentials } from './support/staff';
 import { getButton, getField, getItemRow } from './support/stock';
 import {
   addItem,
+  backdateWrites,
   failRepeatedly,
   getDialogButton,
   goOffline,
@@ -154,6 +155,22 @@ for (const [choice, expectedQuantity] of [
     expect(await getQuantity(existing)).toBe(expectedQuantity);
   });
 }
+
+test("a write older than 90 days says so, and is applied once with today's date", async ({
+  page,
+  getQuantity,
+}) => {
+  await moveStock(page, TIGER, 'Stock Out', 4);
+  await backdateWrites(page);
+  await reconnectToFailedSync(page);
+  await expect(page.getByText(/^This is more than 90 days old/)).toBeVisible();
+
+  await getButton(page, 'Send as today').click();
+  await getDialogButton(page, 'Send').click();
+
+  await expect(page.getByText('Everything is sent')).toBeVisible();
+  expect(await getQuantity()).toBe(6);
+});
 
 test('a write with five server errors can be moved aside, so that the next is sent', async ({
   page,

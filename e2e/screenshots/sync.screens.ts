@@ -6,6 +6,7 @@ import { test } from '../support/screenshotFixtures';
 import { choosePhoto, fillNewItem, getButton, getItemRow } from '../support/stock';
 import {
   addItem,
+  backdateWrites,
   failRepeatedly,
   getDialogButton,
   goOffline,
@@ -55,6 +56,17 @@ test('empty, failed and waiting', async ({ page, arrange, capture }) => {
 
   await getButton(page, /^Offline/).click();
   await capture('sync-failed-and-waiting');
+});
+
+test('a write that is too old', async ({ page, arrange, capture }) => {
+  await openCounterOffline(page, arrange);
+  await moveStock(page, TIGER, 'Stock Out', 5);
+  await backdateWrites(page);
+  await reconnectToFailedSync(page);
+  await capture('sync-too-old');
+
+  await getButton(page, 'Send as today').click();
+  await capture('sync-too-old-dialog');
 });
 
 test('an item that already exists', async ({ page, arrange, capture }) => {

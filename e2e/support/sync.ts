@@ -63,3 +63,16 @@ export async function failRepeatedly(page: Page, urlPattern: string): Promise<vo
     await expect(getButton(page, 'Move to Failed sync')).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [100] });
 }
+
+/** Restarts the app with its queued writes dated years back. */
+export async function backdateWrites(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (const [key, text] of Object.entries(localStorage)) {
+      if (!key.startsWith('queue/write/')) continue;
+      const write = { ...JSON.parse(text), occurredAt: '2020-03-04T05:48:00.000Z' };
+      localStorage.setItem(key, JSON.stringify(write));
+    }
+  });
+  await page.reload();
+  await expect(getButton(page, /^Offline/)).toBeVisible();
+}

@@ -1,8 +1,9 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-/** The headers of a form's online-only write. Submitting again after a lost reply applies it once. */
-export function useIdempotencyHeaders(): { 'Idempotency-Key': string } {
-  const [headers] = useState(() => ({ 'Idempotency-Key': randomUUID() }));
+import { createIdempotencyHeaders, type IdempotencyHeaders } from '../services/api';
+
+/** One key for every attempt of a form that adds a record, so that a lost response cannot double it. */
+export function useIdempotencyHeaders(): IdempotencyHeaders {
+  const [headers] = useState(createIdempotencyHeaders);
   return headers;
 }

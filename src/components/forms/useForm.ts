@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { AnyObjectSchema } from 'yup';
 
 import { describeError } from '../../i18n/describeError';
-import { ApiError } from '../../services/api/errors';
+import { ApiError, hasErrorCode } from '../../services/api/errors';
 import { useDevice } from '../../services/device';
+import { markQueriesStale } from '../../services/offline';
 import { askConfirmation } from '../feedback/ConfirmDialog';
 import { useToast } from '../feedback/Toast';
 import { FieldError } from './FieldError';
@@ -77,6 +78,8 @@ export function useForm<Values extends FormikValues>({
     } catch (error) {
       const isExpected = error instanceof ApiError || error instanceof FieldError;
       if (!isExpected) crashReporter.reportError(error);
+      // An earlier attempt was applied although its response was lost.
+      if (hasErrorCode(error, 'idempotency_key_reused')) markQueriesStale();
       haptics.notifyError();
       setSubmitError(error);
     }
@@ -113,7 +116,9 @@ export function useForm<Values extends FormikValues>({
 
   function getFieldError(name: string): string | undefined {
     if (fieldError?.fieldName === name) return fieldError.userMessage;
-    return formik.submitCount > 0 ? formik.getFieldMeta(name).error : undefined;
+    // An error is withdrawn during a submission, so that each refused one scrolls to it again.
+    const showsErrors = formik.submitCount > 0 && !formik.isSubmitting;
+    return showsErrors ? formik.getFieldMeta(name).error : undefined;
   }
 
   return {

@@ -28,7 +28,8 @@ export const errors = {
   last_admin: 'Make someone else an admin first. The chain needs at least one.',
   limit_exceeded: 'This would go over the limit of {{limit, number}}',
   payload_too_large: 'This is too large to send',
-  idempotency_key_reused: 'This change was already saved as it was first entered',
+  idempotency_key_reused:
+    'This was already saved as you first entered it. Your later edits were not applied.',
   throttled: 'Too many tries. Wait a few minutes and try again.',
   server_error: 'The server had a problem. Try again in a moment.',
   service_unavailable: 'The server is not available. Try again in a moment.',

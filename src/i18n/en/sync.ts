@@ -21,6 +21,14 @@ export const sync = {
     dependents_one: '{{count, number}} later change waits for this one:',
     dependents_other: '{{count, number}} later changes wait for this one:',
     retryQueued: 'It will be sent again when you are online',
+    keepSaved: 'Keep what was saved',
+  },
+  tooOld: {
+    reason: 'This is more than 90 days old, so it cannot be saved under its own date',
+    countReason: 'This count is more than 90 days old. Discard it and count again.',
+    action: 'Send as today',
+    title: 'Send with today’s date?',
+    message: 'It will count in today’s figures. Check first that it is not in the history already.',
   },
   discard: {
     title: 'Discard this change?',

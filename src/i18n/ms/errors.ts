@@ -31,7 +31,8 @@ export const errors: Translation['errors'] = {
   last_admin: 'Jadikan orang lain admin dahulu. Mesti ada sekurang-kurangnya seorang.',
   limit_exceeded: 'Ini akan melebihi had {{limit, number}}',
   payload_too_large: 'Terlalu besar untuk dihantar',
-  idempotency_key_reused: 'Perubahan ini sudah disimpan seperti yang mula-mula diisi',
+  idempotency_key_reused:
+    'Ini sudah disimpan seperti yang mula-mula diisi. Suntingan selepas itu tidak disimpan.',
   throttled: 'Terlalu banyak cubaan. Tunggu beberapa minit dan cuba lagi.',
   server_error: 'Pelayan bermasalah. Cuba lagi sebentar.',
   service_unavailable: 'Pelayan tidak tersedia. Cuba lagi sebentar.',

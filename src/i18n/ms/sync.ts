@@ -23,6 +23,14 @@ export const sync: Translation['sync'] = {
     discard: 'Buang',
     dependents: '{{count, number}} perubahan selepasnya menunggu yang ini:',
     retryQueued: 'Akan dihantar semula apabila ada internet',
+    keepSaved: 'Kekalkan yang disimpan',
+  },
+  tooOld: {
+    reason: 'Ini sudah lebih 90 hari, jadi tidak boleh disimpan dengan tarikh asalnya',
+    countReason: 'Kiraan ini sudah lebih 90 hari. Buang dan kira semula.',
+    action: 'Hantar sebagai hari ini',
+    title: 'Hantar dengan tarikh hari ini?',
+    message: 'Ia akan dikira dalam angka hari ini. Pastikan dahulu ia belum ada dalam sejarah.',
   },
   discard: {
     title: 'Buang perubahan ini?',

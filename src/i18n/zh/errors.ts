@@ -30,7 +30,7 @@ export const errors: Translation['errors'] = {
   last_admin: '请先把其他人设为管理员。至少要有一位管理员。',
   limit_exceeded: '这会超过上限 {{limit, number}}',
   payload_too_large: '内容太大，无法发送',
-  idempotency_key_reused: '这项更改已按最初输入的内容保存',
+  idempotency_key_reused: '已按最初输入的内容保存，之后的修改没有生效。',
   throttled: '尝试次数太多，请过几分钟再试。',
   server_error: '服务器出了问题，请稍后重试。',
   service_unavailable: '服务器暂时无法使用，请稍后重试。',

@@ -19,6 +19,14 @@ export const sync: Translation['sync'] = {
     discard: '放弃',
     dependents: '之后有 {{count, number}} 项更改在等待这一项：',
     retryQueued: '联网后会重新发送',
+    keepSaved: '保留已保存的内容',
+  },
+  tooOld: {
+    reason: '这项更改已超过 90 天，无法按原日期保存',
+    countReason: '这次盘点已超过 90 天，请放弃并重新盘点。',
+    action: '按今天发送',
+    title: '按今天的日期发送？',
+    message: '它会计入今天的数据。请先确认记录中还没有这一项。',
   },
   discard: {
     title: '放弃这项更改？',

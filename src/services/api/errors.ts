@@ -33,6 +33,17 @@ export function hasErrorCode(error: unknown, ...codes: AppErrorCode[]): error is
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Whether the server refused the request's `fieldName` with the validation code `problemCode`. */
+export function hasFieldProblem(
+  { code, details }: ErrorDescription,
+  fieldName: string,
+  problemCode: string,
+): boolean {
+  const problems = details[fieldName];
+  if (code !== 'validation_error' || !Array.isArray(problems)) return false;
+  return problems.some((problem: { code?: string }) => problem.code === problemCode);
+}
+
 /** A response without the API's error body came from a proxy or a Wi-Fi portal: a network error. */
 export function parseErrorResponse(response: AxiosResponse<unknown> | undefined): ApiError {
   const status = response?.status;

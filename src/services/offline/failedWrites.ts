@@ -1,5 +1,6 @@
 /** Moves writes into and out of Failed sync. A creation takes the writes that depend on it along. */
 import type { ErrorDescription, MovementCreateRequest, StaffProfile } from '../api';
+import { stampOccurrence } from './clock';
 import { deleteWrites, findWrite, getWrites, saveRecordIdAlias, saveWrites } from './queueStorage';
 import { lockRecords } from './recordLocks';
 import { findDependents, type QueuedWrite } from './writes';
@@ -30,6 +31,22 @@ export function retryWrite(write: QueuedWrite): Promise<void> {
   return changeWrite(write, (current) =>
     saveWrites([current, ...findDependents(current, getWrites())].map(clearFailure)),
   );
+}
+
+/** Sends a write that is too old for the server as if it occurred now. Its key stays the same. */
+export function redateWrite(write: QueuedWrite): Promise<void> {
+  return changeWrite(write, (current) => {
+    const redatedWrite = { ...current, occurredAt: stampOccurrence() };
+    return saveWrites([redatedWrite, ...findDependents(current, getWrites())].map(clearFailure));
+  });
+}
+
+/** Drops a correction whose original was applied after all, and sends its dependents. */
+export function dropCorrection(write: QueuedWrite): Promise<void> {
+  return changeWrite(write, async (current) => {
+    await saveWrites(findDependents(current, getWrites()).map(clearFailure));
+    await deleteWrites([current]);
+  });
 }
 
 export function discardWrite(write: QueuedWrite): Promise<void> {

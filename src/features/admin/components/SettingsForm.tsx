@@ -4,8 +4,7 @@ import { object } from 'yup';
 
 import { StepperField, SubmitArea, TextField, useForm } from '../../../components/forms';
 import { Card, DetailScreen, ScrollBody, Text } from '../../../components/shared';
-import { useIdempotencyHeaders } from '../../../hooks/useIdempotencyHeaders';
-import { api, type Settings } from '../../../services/api';
+import { api, createIdempotencyHeaders, type Settings } from '../../../services/api';
 import { spacing } from '../../../theme';
 import { parseWholeNumber } from '../../../utils/numbers';
 import { buildWholeNumberRule, MAX_ITEM_QUANTITY } from '../../../utils/validation';
@@ -20,7 +19,6 @@ const schema = object({
 
 export function SettingsForm({ settings }: { settings: Settings }) {
   const { t } = useTranslation();
-  const headers = useIdempotencyHeaders();
 
   const form = useForm({
     initialValues: {
@@ -33,7 +31,7 @@ export function SettingsForm({ settings }: { settings: Settings }) {
         pointsPerRinggit: parsePointsRate(rate) ?? undefined,
         defaultLowThreshold: parseWholeNumber(threshold) ?? undefined,
       };
-      cacheSettings((await api.updateSettings({ body, headers })).data);
+      cacheSettings((await api.updateSettings({ body, headers: createIdempotencyHeaders() })).data);
       return { message: t('admin.settings.saved') };
     },
   });

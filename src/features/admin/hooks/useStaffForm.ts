@@ -4,9 +4,9 @@ import { object, string } from 'yup';
 
 import { askConfirmation } from '../../../components/feedback';
 import { FieldError, useForm, type Form, type FormSuccess } from '../../../components/forms';
-import { useIdempotencyHeaders } from '../../../hooks/useIdempotencyHeaders';
 import {
   api,
+  createIdempotencyHeaders,
   hasErrorCode,
   type Invitation,
   type Role,
@@ -39,7 +39,6 @@ export function useStaffForm(member: StaffMember | undefined): Form<StaffValues>
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { crashReporter } = useDevice();
-  const headers = useIdempotencyHeaders();
   const isOwnAccount = useProfile()?.id === member?.id;
   const scopeOutlet = useOutletScope().outlet;
   const memberOutlet = useActiveOutlets().find(({ id }) => id === member?.outletId);
@@ -60,7 +59,11 @@ export function useStaffForm(member: StaffMember | undefined): Form<StaffValues>
     body: StaffCreateRequest,
   ): Promise<FormSuccess> {
     const path = { staffId: previous.id };
-    const { data: updated } = await api.updateStaff({ path, body, headers });
+    const { data: updated } = await api.updateStaff({
+      path,
+      body,
+      headers: createIdempotencyHeaders(),
+    });
     cacheStaffMember(updated);
     // A change of address revokes the invitation that went to the old one.
     if (updated.status === 'invited' && updated.email !== previous.email) {

@@ -1,6 +1,6 @@
 import { FieldError } from '../../../components/forms';
 import { i18n } from '../../../i18n';
-import { hasErrorCode } from '../../../services/api';
+import { ApiError, hasFieldProblem } from '../../../services/api';
 
 /** In order of priority: the server reports every rule that a password breaks. */
 const PASSWORD_RULES = [
@@ -13,10 +13,9 @@ const PASSWORD_RULES = [
 
 /** Returns the first password rule that `error` reports as broken, or null for any other error. */
 export function findPasswordError(error: unknown): FieldError | null {
-  if (!hasErrorCode(error, 'validation_error')) return null;
-  const problemsByField = error.details as Partial<Record<string, { code: string }[]>>;
+  if (!(error instanceof ApiError)) return null;
   const rule = PASSWORD_RULES.find(({ fieldName, code }) =>
-    problemsByField[fieldName]?.some((problem) => problem.code === code),
+    hasFieldProblem(error, fieldName, code),
   );
   return rule ? new FieldError(rule.fieldName, i18n.t(`auth.passwordErrors.${rule.code}`)) : null;
 }

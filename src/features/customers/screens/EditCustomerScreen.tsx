@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckboxField, SubmitArea, useForm } from '../../../components/forms';
 import { DetailScreen, ScrollBody } from '../../../components/shared';
-import { useIdempotencyHeaders } from '../../../hooks/useIdempotencyHeaders';
-import { api } from '../../../services/api';
+import { api, createIdempotencyHeaders } from '../../../services/api';
 import { useIsAdmin } from '../../../stores/session';
 import { formatPhone } from '../../../utils/phone';
 import { BirthdayField, NameField, PhoneField } from '../components/CustomerFields';
@@ -21,7 +20,6 @@ export function EditCustomerScreen({ route }: StaticScreenProps<{ customer: Cust
   const { t } = useTranslation();
   const { customer } = route.params;
   const isAdmin = useIsAdmin();
-  const headers = useIdempotencyHeaders();
 
   const form = useForm({
     initialValues: { ...toCustomerValues(customer), marketingOptOut: customer.marketingOptOut },
@@ -32,7 +30,11 @@ export function EditCustomerScreen({ route }: StaticScreenProps<{ customer: Cust
     async onSubmit(values) {
       const body = buildCustomerChanges(customer, values);
       const { data } = await api
-        .updateCustomer({ path: { customerId: customer.id }, body, headers })
+        .updateCustomer({
+          path: { customerId: customer.id },
+          body,
+          headers: createIdempotencyHeaders(),
+        })
         .catch(throwAsFieldError);
       cacheEditedCustomer(data);
       return { message: t('customers.edit.saved') };

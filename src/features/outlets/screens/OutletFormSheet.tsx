@@ -4,7 +4,7 @@ import { object } from 'yup';
 
 import { FormSheet, TextField, useForm } from '../../../components/forms';
 import { useIdempotencyHeaders } from '../../../hooks/useIdempotencyHeaders';
-import { api, type Outlet } from '../../../services/api';
+import { api, createIdempotencyHeaders, type Outlet } from '../../../services/api';
 import { buildRequiredTextRule, MAX_NAME_LENGTH } from '../../../utils/validation';
 import { cacheOutlet } from '../hooks/useOutlets';
 
@@ -14,15 +14,19 @@ const schema = object({ name: buildRequiredTextRule(MAX_NAME_LENGTH) });
 export function OutletFormSheet({ route }: StaticScreenProps<{ outlet?: Outlet }>) {
   const { t } = useTranslation();
   const { outlet } = route.params;
-  const headers = useIdempotencyHeaders();
+  const creationHeaders = useIdempotencyHeaders();
 
   const form = useForm({
     initialValues: { name: outlet?.name ?? '' },
     schema,
     async onSubmit(body) {
       const { data } = await (outlet
-        ? api.updateOutlet({ path: { outletId: outlet.id }, body, headers })
-        : api.createOutlet({ body, headers }));
+        ? api.updateOutlet({
+            path: { outletId: outlet.id },
+            body,
+            headers: createIdempotencyHeaders(),
+          })
+        : api.createOutlet({ body, headers: creationHeaders }));
       cacheOutlet(data);
       const messageKey = outlet ? 'outlets.form.renamed' : 'outlets.form.created';
       return { message: t(messageKey, { name: data.name }) };

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
 import { askConfirmation, useOnlineAction, useToast } from '../../../components/feedback';
 import type { MenuAction } from '../../../components/shared';
-import { api } from '../../../services/api';
+import { api, createIdempotencyHeaders } from '../../../services/api';
 import { markQueriesStale } from '../../../services/offline';
 import { useIsAdmin } from '../../../stores/session';
 import type { StockItem } from '../utils/items';
@@ -29,7 +28,7 @@ export function useItemActions(
   }
 
   async function setArchived(archived: boolean): Promise<void> {
-    const headers = { 'Idempotency-Key': randomUUID() };
+    const headers = createIdempotencyHeaders();
     const { data } = await api.updateItem({ path: { itemId }, body: { archived }, headers });
     cacheItem(data);
     markQueriesStale();

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StepperField, SubmitArea, useForm } from '../../../components/forms';
 import { DetailScreen, ScrollBody } from '../../../components/shared';
-import { useIdempotencyHeaders } from '../../../hooks/useIdempotencyHeaders';
-import { api, type Item } from '../../../services/api';
+import { api, createIdempotencyHeaders, type Item } from '../../../services/api';
 import { markQueriesStale } from '../../../services/offline';
 import { parseWholeNumber } from '../../../utils/numbers';
 import { useOutletNames } from '../../outlets';
@@ -22,7 +21,6 @@ export function EditItemScreen({ route }: StaticScreenProps<{ item: Item }>) {
   const { t } = useTranslation();
   const { item } = route.params;
   const getOutletName = useOutletNames();
-  const headers = useIdempotencyHeaders();
 
   const form = useForm({
     initialValues: { ...formatProductValues(item), lowThreshold: String(item.lowThreshold) },
@@ -30,7 +28,11 @@ export function EditItemScreen({ route }: StaticScreenProps<{ item: Item }>) {
     async onSubmit(values) {
       const lowThreshold = parseWholeNumber(values.lowThreshold) ?? 0;
       const body = pickChangedFields(item, { ...parseProductValues(values), lowThreshold });
-      const { data } = await api.updateItem({ path: { itemId: item.id }, body, headers });
+      const { data } = await api.updateItem({
+        path: { itemId: item.id },
+        body,
+        headers: createIdempotencyHeaders(),
+      });
       cacheItem(data);
       markQueriesStale();
       return { message: t('stock.form.saved', { name: data.name }) };

@@ -95,6 +95,26 @@ test('Discard warns that a write with server errors may have been saved', async 
   await press('Keep');
 });
 
+test('a count that is too old cannot be sent as today', async () => {
+  const body = { type: 'correction', reason: 'count', countedQuantity: 5 };
+  const failure = { code: 'validation_error', details: { occurredAt: [{ code: 'too_old' }] } };
+
+  await openSync({ ...STOCK_OUT, body, failure });
+
+  expect(screen.getByText(/Discard it and count again/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send as today' })).toBeNull();
+});
+
+test('keeping what was saved of an edited new item releases its later changes', async () => {
+  server.on('POST /items/stout/movements', buildErrorReply(429, 'throttled'));
+  const failure = { code: 'idempotency_key_reused', details: {} };
+  await openSync({ ...NEW_ITEM, failure }, DEPENDENT);
+
+  await press('Keep what was saved');
+
+  expect(getWrites()).toMatchObject([{ id: 'stock-out', failure: null }]);
+});
+
 test('a discard that cannot be stored says so and keeps the write', async () => {
   await openSync(STOCK_OUT);
   await press('Discard');
