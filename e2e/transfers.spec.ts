@@ -49,6 +49,19 @@ test('a short receipt is seen by both outlets', async ({ page, arrange }) => {
   await expect(page.getByRole('button', { name: /To Cheras.*2 missing/ })).toBeVisible();
 });
 
+test('a phone left on the Stock tab announces an incoming transfer', async ({ page, arrange }) => {
+  const { cheras, item, receiver } = await arrangeOutlets(arrange);
+  await page.clock.install();
+  const firstResponse = page.waitForResponse(/\/transfers\?/);
+  await signIn(page, receiver);
+  await (await firstResponse).finished();
+  await arrange.sendTransfer(cheras, [[item, 6]]);
+
+  await page.clock.fastForward('01:00');
+
+  await expect(page.getByText('Stock is on its way from Bangsar')).toBeVisible();
+});
+
 test('cancelling returns the stock to the sender', async ({ page, arrange }) => {
   const { cheras, item, sender } = await arrangeOutlets(arrange);
   await arrange.sendTransfer(cheras, [[item, 6]]);

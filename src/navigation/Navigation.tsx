@@ -11,6 +11,7 @@ import {
   IncomingTransferBanner,
   operationsScreens,
   operationsSheets,
+  refetchTransfers,
 } from '../features/operations';
 import { outletSheets } from '../features/outlets';
 import { ReportsScreen, reportsScreens, reportsSheets } from '../features/reports';
@@ -33,7 +34,7 @@ const useIsSignedOut = (): boolean => useProfile() === undefined;
 
 // The banner is passed in because the operations feature already imports the stock feature.
 function StockTab() {
-  return <StockScreen banner={<IncomingTransferBanner />} />;
+  return <StockScreen banner={<IncomingTransferBanner />} onRefreshBanner={refetchTransfers} />;
 }
 
 const Tabs = createBottomTabNavigator({

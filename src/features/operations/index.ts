@@ -12,6 +12,7 @@ import { TransfersScreen } from './screens/TransfersScreen';
 import { UnknownBarcodeSheet } from './screens/UnknownBarcodeSheet';
 
 export { IncomingTransferBanner } from './components/IncomingTransferBanner';
+export { refetchTransfers } from './hooks/useTransfers';
 
 export const operationsScreens = {
   Scan: ScanScreen,

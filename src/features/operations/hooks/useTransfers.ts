@@ -5,6 +5,7 @@ import { api, pagingOptions, type Transfer, type TransferStatus } from '../../..
 import { markQueriesStale, queryClient } from '../../../services/offline';
 
 const LISTS_QUERY_KEY = ['transfers', 'list'];
+const IN_TRANSIT_POLL_INTERVAL_MS = 60_000;
 
 const buildTransferKey = (transferId: string) => ['transfers', 'detail', transferId];
 
@@ -18,7 +19,14 @@ export function useTransfers(outletId: string, status?: TransferStatus) {
     queryFn: async ({ pageParam: cursor }) =>
       (await api.listTransfers({ query: { outletId, status, cursor } })).data,
     select: ({ pages }) => pages.flatMap((page) => page.results),
+    // The other outlet can send or close one at any moment, and a counter phone stays on one screen.
+    staleTime: 0,
+    refetchInterval: status === 'sent' && IN_TRANSIT_POLL_INTERVAL_MS,
   });
+}
+
+export function refetchTransfers(): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: LISTS_QUERY_KEY, type: 'active' });
 }
 
 export function useTransfer(transferId: string): UseQueryResult<Transfer> {

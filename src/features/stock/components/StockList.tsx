@@ -20,11 +20,12 @@ interface Props {
   query: string;
   category?: Category;
   /** Shown under the low-stock banner. */
-  banner?: ReactNode;
+  banner: ReactNode;
+  onRefreshBanner: () => Promise<void>;
   onClearFilters: () => void;
 }
 
-export function StockList({ query, category, banner, onClearFilters }: Props) {
+export function StockList({ query, category, banner, onRefreshBanner, onClearFilters }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { outlet, queryValue } = useOutletScope();
@@ -64,7 +65,7 @@ export function StockList({ query, category, banner, onClearFilters }: Props) {
       </View>
     ),
     empty: renderEmptyState(),
-    onRefresh: result.refetch,
+    onRefresh: () => Promise.all([result.refetch(), onRefreshBanner()]),
   };
   // A new key starts another outlet or category at the top.
   const listKey = `${queryValue} ${category}`;

@@ -8,8 +8,13 @@ import { StockList } from '../components/StockList';
 import { StockToolbar } from '../components/StockToolbar';
 import { usePhotoRecovery } from '../photos/usePhotoPicker';
 
-/** `banner` is shown above the items, under the low-stock banner. */
-export function StockScreen({ banner }: { banner?: ReactNode }) {
+interface Props {
+  /** Shown above the items, under the low-stock banner. */
+  banner: ReactNode;
+  onRefreshBanner: () => Promise<void>;
+}
+
+export function StockScreen({ banner, onRefreshBanner }: Props) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<StockFilter>('all');
@@ -33,6 +38,7 @@ export function StockScreen({ banner }: { banner?: ReactNode }) {
           query={query}
           category={filter === 'all' ? undefined : filter}
           banner={banner}
+          onRefreshBanner={onRefreshBanner}
           onClearFilters={clearFilters}
         />
       )}
