@@ -1,12 +1,13 @@
 import { createPointsEntry, getCustomer, listItems } from '../../src/services/api/generated';
 import { expect, signIn, test } from '../support';
-import { signInAndOpenCustomer } from '../support/customers';
+import { openCustomer } from '../support/customers';
 
 const PERMISSION_DENIED = { status: 403, error: { code: 'permission_denied' } };
 
-test("acceptance check 8: a worker cannot open another outlet's stock", async ({
+test("acceptance check 8: a worker has neither another outlet's stock nor Adjust", async ({
   page,
   arrange,
+  adminClient,
   connectAs,
 }) => {
   const outletA = await arrange.createOutlet();
@@ -14,41 +15,36 @@ test("acceptance check 8: a worker cannot open another outlet's stock", async ({
   const worker = await arrange.createWorker(outletA);
   await arrange.createItem(outletA);
   await arrange.createItem(outletB, { name: 'Milo 240ml', category: 'drinks' });
-
+  const path = { customerId: (await arrange.registerCustomer(outletA)).id };
+  const client = await connectAs(worker);
   await signIn(page, worker);
-  const response = await listItems({
-    client: await connectAs(worker),
-    query: { outletId: outletB.id },
-    throwOnError: false,
+
+  await test.step("Outlet B's stock", async () => {
+    const { status, error } = await listItems({
+      client,
+      query: { outletId: outletB.id },
+      throwOnError: false,
+    });
+
+    await expect(page.getByText('Tiger Beer 320ml')).toBeVisible();
+    await expect(page.getByText('Milo 240ml')).toBeHidden();
+    await expect(page.getByRole('button', { name: /Switch outlet/ })).toBeHidden();
+    await expect(page.getByRole('tab', { name: 'Admin' })).toBeHidden();
+    expect({ status, error }).toMatchObject(PERMISSION_DENIED);
   });
 
-  await expect(page.getByText('Tiger Beer 320ml')).toBeVisible();
-  await expect(page.getByText('Milo 240ml')).toBeHidden();
-  await expect(page.getByRole('button', { name: /Switch outlet/ })).toBeHidden();
-  await expect(page.getByRole('tab', { name: 'Admin' })).toBeHidden();
-  expect({ status: response.status, error: response.error }).toMatchObject(PERMISSION_DENIED);
-});
+  await test.step('Adjust', async () => {
+    await openCustomer(page);
+    const { status, error } = await createPointsEntry({
+      client,
+      path,
+      body: { outletId: outletA.id, type: 'adjust', points: 100, reason: 'Goodwill' },
+      throwOnError: false,
+    });
 
-test('acceptance check 8: a worker cannot adjust points', async ({
-  page,
-  arrange,
-  adminClient,
-  connectAs,
-}) => {
-  const outlet = await arrange.createOutlet();
-  const worker = await arrange.createWorker(outlet);
-  const path = { customerId: (await arrange.registerCustomer(outlet)).id };
-
-  await signInAndOpenCustomer(page, worker);
-  const response = await createPointsEntry({
-    client: await connectAs(worker),
-    path,
-    body: { outletId: outlet.id, type: 'adjust', points: 100, reason: 'Goodwill' },
-    throwOnError: false,
+    await expect(page.getByRole('button', { name: 'Log visit + spend' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Adjust' })).toBeHidden();
+    expect({ status, error }).toMatchObject(PERMISSION_DENIED);
+    expect((await getCustomer({ client: adminClient, path })).data.pointsBalance).toBe(0);
   });
-
-  await expect(page.getByRole('button', { name: 'Log visit + spend' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Adjust' })).toBeHidden();
-  expect({ status: response.status, error: response.error }).toMatchObject(PERMISSION_DENIED);
-  expect((await getCustomer({ client: adminClient, path })).data.pointsBalance).toBe(0);
 });
