@@ -28,7 +28,7 @@ export const common = {
   loadFailed: { title: 'This could not be loaded' },
   offlineNoData: {
     title: 'You are offline',
-    hint: 'This is not saved on this phone yet. It loads when you are back online.',
+    hint: 'This has not been downloaded yet. It loads when you are back online.',
   },
   crashed: {
     title: 'Something went wrong',

@@ -25,7 +25,7 @@ export const common: Translation['common'] = {
   loadFailed: { title: 'Tidak dapat dimuatkan' },
   offlineNoData: {
     title: 'Anda di luar talian',
-    hint: 'Ini belum disimpan dalam telefon. Ia dimuatkan apabila ada internet.',
+    hint: 'Ini belum dimuat turun. Ia dimuatkan apabila ada internet.',
   },
   crashed: { title: 'Ada masalah', hint: 'Semua yang anda simpan selamat.' },
   statusBar: {

@@ -23,7 +23,7 @@ export const common: Translation['common'] = {
   hidePassword: '隐藏密码',
   discard: { title: '放弃已输入的内容？', confirm: '放弃', cancel: '继续编辑' },
   loadFailed: { title: '无法加载' },
-  offlineNoData: { title: '目前离线', hint: '这部手机还没有保存这些资料，联网后会加载。' },
+  offlineNoData: { title: '目前离线', hint: '这部手机还没有下载这些资料，联网后会加载。' },
   crashed: { title: '出了点问题', hint: '你保存的资料都还在。' },
   statusBar: {
     offline: '离线',
