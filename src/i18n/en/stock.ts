@@ -53,6 +53,7 @@ export const stock = {
     noOutlets: 'No outlet stocks this item',
     emptyTitle: 'Add your first item',
     emptyHint: 'List what you sell, and see what is left at a glance.',
+    emptyAdminHint: 'List what you sell here, or import a spreadsheet in the Admin tab.',
     noMatchTitle: 'No items match',
     noMatchHint: 'Try another word or category, or add it as a new item.',
     showAll: 'Show all items',

@@ -42,6 +42,8 @@ export const stock: Translation['stock'] = {
     noOutlets: 'Tiada cawangan menjual barang ini',
     emptyTitle: 'Tambah barang pertama',
     emptyHint: 'Senaraikan apa yang anda jual, dan lihat bakinya sekali pandang.',
+    emptyAdminHint:
+      'Senaraikan apa yang anda jual di sini, atau import daripada Excel di tab Admin.',
     noMatchTitle: 'Tiada barang yang sepadan',
     noMatchHint: 'Cuba perkataan atau kategori lain, atau tambah sebagai barang baru.',
     showAll: 'Tunjuk semua barang',

@@ -42,6 +42,7 @@ export const stock: Translation['stock'] = {
     noOutlets: '没有分店售卖这项商品',
     emptyTitle: '添加第一项商品',
     emptyHint: '列出你售卖的商品，剩多少一目了然。',
+    emptyAdminHint: '在这里列出你售卖的商品，或到“管理”页导入表格。',
     noMatchTitle: '没有符合的商品',
     noMatchHint: '试试其他字词或类别，或添加为新商品。',
     showAll: '显示所有商品',

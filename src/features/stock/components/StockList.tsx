@@ -7,6 +7,7 @@ import { EmptyState, QueryFallback } from '../../../components/feedback';
 import { FloatingButton } from '../../../components/shared';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import type { Category } from '../../../services/api';
+import { useIsAdmin } from '../../../stores/session';
 import { spacing } from '../../../theme';
 import { useOutletScope } from '../../outlets';
 import { useScopeItems } from '../hooks/useItems';
@@ -28,6 +29,7 @@ interface Props {
 export function StockList({ query, category, banner, onRefreshBanner, onClearFilters }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
   const { outlet, queryValue } = useOutletScope();
   const result = useScopeItems();
   useRefetchOnFocus(result.queryKey);
@@ -43,7 +45,7 @@ export function StockList({ query, category, banner, onRefreshBanner, onClearFil
       <EmptyState
         icon="package-variant-closed"
         title={t('stock.list.emptyTitle')}
-        hint={t('stock.list.emptyHint')}
+        hint={t(isAdmin ? 'stock.list.emptyAdminHint' : 'stock.list.emptyHint')}
         action={{ label: t('stock.list.addItem'), icon: 'plus', onPress: addItem }}
       />
     ) : (

@@ -5,7 +5,7 @@ import { queryClient, submitWrite } from '../../../services/offline';
 import { fillField, flushUpdates, press } from '../../../testing/interactions';
 import { API_URL, buildErrorReply, buildListReply } from '../../../testing/mockApi';
 import { mockBackend } from '../../../testing/mockBackend';
-import { BANGSAR, WORKER } from '../../../testing/records';
+import { ADMIN, BANGSAR, WORKER } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 import { buildItem, buildMovement } from '../../../testing/stockRecords';
 import { ItemThumbnail } from '../components/ItemThumbnail';
@@ -83,6 +83,14 @@ test('a failed load offers a retry and does not look empty', async () => {
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   expect(screen.queryByText('Add your first item')).toBeNull();
+});
+
+test('an empty list tells an admin about the import', async () => {
+  mockBackend(ADMIN);
+
+  await renderApp(ADMIN);
+
+  expect(await screen.findByText(/import a spreadsheet in the Admin tab/)).toBeOnTheScreen();
 });
 
 test('a worker has no menu on an item', async () => {
