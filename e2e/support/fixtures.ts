@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import type { Client } from '../../src/services/api/generated/client';
 import { createApiClient } from './apiClient';
@@ -20,6 +20,16 @@ interface TestFixtures {
   connectAs: (staff: Credentials) => Promise<Client>;
   adminClient: Client;
   arrange: Arrange;
+  /** Returns a page with its own storage and connection, as on another person's phone. */
+  openPhone: () => Promise<Page>;
+}
+
+/** Serves the app to `context`, and returns the list that collects its uncaught errors. */
+async function prepareContext(context: BrowserContext, origin: string): Promise<Error[]> {
+  const uncaughtErrors: Error[] = [];
+  context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+  await routePreview(context, origin);
+  return uncaughtErrors;
 }
 
 export const test = base.extend<TestOptions & TestFixtures, { server: TestServer }>({
@@ -46,11 +56,21 @@ export const test = base.extend<TestOptions & TestFixtures, { server: TestServer
   baseURL: ({ server }, provide) => provide(server.origin),
 
   context: async ({ context, server }, provide) => {
-    const uncaughtErrors: Error[] = [];
-    context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
-    await routePreview(context, server.origin);
+    const uncaughtErrors = await prepareContext(context, server.origin);
     await provide(context);
     expect(uncaughtErrors, 'uncaught errors in the page').toEqual([]);
+  },
+
+  openPhone: async ({ browser, server }, provide) => {
+    const phones: { context: BrowserContext; uncaughtErrors: Error[] }[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      phones.push({ context, uncaughtErrors: await prepareContext(context, server.origin) });
+      return context.newPage();
+    });
+    await Promise.all(phones.map(({ context }) => context.close()));
+    const uncaughtErrors = phones.flatMap((phone) => phone.uncaughtErrors);
+    expect(uncaughtErrors, 'uncaught errors in the other pages').toEqual([]);
   },
 
   connectAs: ({ server }, provide) => provide((staff) => createApiClient(server.origin, staff)),
