@@ -38,7 +38,7 @@ for (const [language, locale] of Object.entries(LOCALES)) {
   }
 
   async function openItem(page: Page): Promise<void> {
-    await page.getByLabel(t('stock.list.search')).fill(TIGER);
+    await page.getByRole('search', { name: t('stock.list.search') }).fill(TIGER);
     await clickButton(page, TIGER);
     await waitForData(page);
   }
@@ -103,7 +103,7 @@ for (const [language, locale] of Object.entries(LOCALES)) {
       await capture(`${language}-register`);
       await clickButton(page, t('common.back'));
 
-      await page.getByLabel(t('customers.list.search')).fill('Aisyah Rahman');
+      await page.getByRole('search', { name: t('customers.list.search') }).fill('Aisyah Rahman');
       await clickButton(page, '012-345 6789');
       await waitForData(page);
       await capture(`${language}-customer`);
@@ -118,7 +118,9 @@ for (const [language, locale] of Object.entries(LOCALES)) {
       await capture(`${language}-activity`);
 
       await openTab(page, t('common.tabs.reports'));
-      await page.getByRole('radio', { name: t('reports.periods.month'), exact: true }).click();
+      await page
+        .getByRole('combobox', { name: t('reports.period') })
+        .selectOption({ label: t('reports.periods.month') });
       await waitForData(page);
       await capture(`${language}-stock-report`);
       await page.getByText(t('reports.stock.byReason')).scrollIntoViewIfNeeded();

@@ -25,6 +25,7 @@ CUSTOMER_ALIASES = {
     Column.NAME: [
         *("Name", "Customer name", "Full name", "Member name", "Customer"),
         *("Nama", "Nama pelanggan", "Nama penuh", "姓名", "名字", "顾客姓名", "客户姓名"),
+        "名称",
     ],
     Column.BIRTHDAY: [
         *("Birthday", "Date of birth", "Birth date", "DOB"),
@@ -34,8 +35,11 @@ CUSTOMER_ALIASES = {
         *("Points balance", "Point balance", "Points", "Point", "Loyalty points", "Total points"),
         *("Baki mata", "Mata", "Mata ganjaran", "积分余额", "积分"),
     ],
-    Column.MARKETING_OPT_OUT: ["Marketing opt-out", "Opt-out", "Opted out", "Unsubscribed"],
-    Column.FIRST_OUTLET: ["First outlet", "Home outlet"],
+    Column.MARKETING_OPT_OUT: [
+        *("Marketing opt-out", "Opt-out", "Opted out", "Unsubscribed"),
+        *("Tiada tawaran", "不收优惠"),
+    ],
+    Column.FIRST_OUTLET: ["First outlet", "Home outlet", "Cawangan asal", "注册分店"],
 }
 CUSTOMER_SCHEMA = HeadingSchema(CUSTOMER_ALIASES, required_column=Column.PHONE)
 BOOLEAN_KEYWORDS = {

@@ -41,7 +41,7 @@ ITEM_ALIASES = {
         *("Reorder point", "Minimum stock", "Min stock"),
         *("Stok rendah", "Stok minimum", "低库存", "最低库存"),
     ],
-    Column.STATUS: ["Item status"],
+    Column.STATUS: ["Item status", "Status barang", "商品状态"],
     Column.HANDLE: ["Handle"],
     Column.OPTION_1: ["Option 1 value"],
     Column.OPTION_2: ["Option 2 value"],
@@ -57,7 +57,7 @@ CATEGORY_ALIASES = {
     Category.LIQUOR: ["Liquor", "Liquors", "Spirits", "Arak", "Minuman keras", "烈酒"],
     Category.FROZEN_FOOD: [
         *("Frozen Food", "Frozen foods", "Frozen"),
-        *("Makanan beku", "Makanan sejuk beku", "冷冻食品"),
+        *("Sejuk beku", "Makanan beku", "Makanan sejuk beku", "冷冻食品"),
     ],
     Category.SNACKS: ["Snacks", "Snack", "Snek", "Makanan ringan", "零食"],
     Category.DRINKS: ["Drinks", "Drink", "Beverages", "Soft drinks", "Minuman", "饮料"],

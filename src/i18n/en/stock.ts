@@ -29,6 +29,7 @@ export const stock = {
     cup_other: 'cups',
     pack_one: 'pack',
     pack_other: 'packs',
+    pcs: 'pcs',
     piece_one: 'piece',
     piece_other: 'pieces',
     pouch_one: 'pouch',

@@ -18,7 +18,7 @@ export const activity: Translation['activity'] = {
     redeemed: '{{count, number}} tebus',
   },
   visits: {
-    title: 'Kunjungan hari tersebut',
+    title: 'Senarai kunjungan',
     crossOutletCount: '{{count, number}} dari cawangan lain',
     crossOutlet: 'Cawangan lain',
     voided: 'Dibatalkan',

@@ -29,7 +29,7 @@ export const operations: Translation['operations'] = {
     save: 'Simpan {{count, number}} kiraan',
     saved: '{{count, number}} kiraan disimpan',
     progress: '{{counted, number}}/{{total, number}} dikira',
-    hideCounted: 'Sorok yang dikira',
+    hideCounted: 'Sorok dikira',
     showCounted: 'Tunjuk semua',
     allCounted: 'Semua di sini sudah dikira',
     notCounted: 'Belum dikira',

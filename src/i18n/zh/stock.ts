@@ -24,6 +24,7 @@ export const stock: Translation['stock'] = {
     carton: '箱',
     cup: '杯',
     pack: '包',
+    pcs: '件',
     piece: '个',
     pouch: '袋',
     tin: '罐',

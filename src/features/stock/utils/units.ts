@@ -8,6 +8,7 @@ const KNOWN_UNITS = [
   'carton',
   'cup',
   'pack',
+  'pcs',
   'piece',
   'pouch',
   'tin',
