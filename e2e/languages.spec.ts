@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { ADMIN, expect, signIn, test } from './support';
 import { readSharedText } from './support/admin';
 import { clickButton } from './support/operations';
+import { printPages } from './support/reports';
 import { getButton, getField, getItemRow } from './support/stock';
 
 async function chooseLanguage(page: Page, name: string): Promise<void> {
@@ -47,6 +48,21 @@ test.describe('with an item', () => {
     await page.reload();
 
     await expect(getButton(page, 'Log masuk')).toBeVisible();
+  });
+
+  test("a report's PDF is in the language", async ({ page }) => {
+    await chooseLanguageInAccount(page, 'Bahasa Melayu');
+    await page.getByRole('tab', { name: 'Laporan' }).click();
+    await getButton(page, 'Eksport PDF').click();
+
+    const popupPromise = page.waitForEvent('popup');
+    await getButton(page, 'Kongsi').click();
+    const popup = await popupPromise;
+    await popup.locator('footer').first().waitFor();
+    const [text] = await printPages(popup);
+
+    expect(text).toContain('Laporan pergerakan stok');
+    expect(text).toContain('Tiger Beer 320ml Bir tin 0 1 0 0 1');
   });
 
   test("a report's CSV is in the language", async ({ page }) => {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { i18n } from '../../src/i18n';
 import { ADMIN, DEMO_WORKERS, expect } from '../support';
 import { clickButton } from '../support/operations';
+import { scrollToText } from '../support/reports';
 import { test } from '../support/screenshotFixtures';
 import type { Credentials } from '../support/staff';
 import { getField } from '../support/stock';
@@ -123,17 +124,17 @@ for (const [language, locale] of Object.entries(LOCALES)) {
         .selectOption({ label: t('reports.periods.month') });
       await waitForData(page);
       await capture(`${language}-stock-report`);
-      await page.getByText(t('reports.stock.byReason')).scrollIntoViewIfNeeded();
+      await scrollToText(page, t('reports.stock.byCategory'));
       await capture(`${language}-stock-report-tables`);
       await page
         .getByRole('radio', { name: t('reports.types.visits') })
         .first()
         .click();
       await waitForData(page);
-      await page.getByText(t('reports.visits.averageSpend')).scrollIntoViewIfNeeded();
+      await scrollToText(page, t('reports.shortColumns.spendSen'));
       await capture(`${language}-visit-report`);
-      await page.getByText(t('reports.insights.returning')).scrollIntoViewIfNeeded();
-      await capture(`${language}-visit-report-tables`);
+      await scrollToText(page, t('reports.insights.byStaff'));
+      await capture(`${language}-visit-report-staff`);
     });
 
     test('admin', async ({ page, capture }) => {

@@ -2,19 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { splitDate, toLocalDate } from '../../src/utils/calendar';
 import { ADMIN, DEMO_WORKERS, expect, signIn } from '../support';
-import { openTab, openVisitReport, printPages, sharePdf } from '../support/reports';
+import { openTab, openVisitReport, printPages, scrollToText, sharePdf } from '../support/reports';
 import { test } from '../support/screenshotFixtures';
 import { getItemRow, showAllOutlets, submitMovement } from '../support/stock';
 
 const FIGURE_URLS = /\/(activity|birthdays|reports)\?/;
 const TABS = ['Activity', 'Reports'] as const;
-
-async function scrollToText(page: Page, text: string) {
-  await page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView());
-}
 
 async function queueStockIn(page: Page) {
   await page.getByRole('tab', { name: 'Stock' }).click();

@@ -55,3 +55,10 @@ export async function readCsvLines(page: Page): Promise<string[]> {
   const download = await downloadPromise;
   return (await readFile(await download.path(), 'utf8')).split('\r\n');
 }
+
+export async function scrollToText(page: Page, text: string): Promise<void> {
+  await page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+}

@@ -3,7 +3,7 @@ export const reports = {
   types: { stock: 'Stock movement', visits: 'Customer visits' },
   period: 'Period',
   periods: { day: 'Day', month: 'Month', year: 'Year' },
-  dateRange: '{{start}} – {{end}}',
+  dateRange: '{{start}} – {{end}} {{year}}',
   total: 'Total',
   share: { percent: '{{percent, number}}%', nearZero: 'Under 1%', nearWhole: 'Over 99%' },
   empty: {

@@ -5,7 +5,7 @@ export const reports: Translation['reports'] = {
   types: { stock: '库存变动', visits: '顾客到店' },
   period: '期间',
   periods: { day: '日', month: '月', year: '年' },
-  dateRange: '{{start}} – {{end}}',
+  dateRange: '{{year}}年{{start}}至{{end}}',
   total: '合计',
   share: { percent: '{{percent, number}}%', nearZero: '不足 1%', nearWhole: '超过 99%' },
   empty: {

@@ -89,7 +89,8 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   if (startDate === endDate) return formatDate(endDate);
   return i18n.t('reports.dateRange', {
     start: formatDayMonth(splitDate(startDate)),
-    end: formatDate(endDate),
+    end: formatDayMonth(splitDate(endDate)),
+    year: splitDate(endDate).year,
   });
 }
 

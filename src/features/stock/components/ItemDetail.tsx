@@ -114,5 +114,5 @@ export function ItemDetail({ item, refetchItem }: Props) {
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
 });
