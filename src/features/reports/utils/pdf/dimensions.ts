@@ -13,6 +13,7 @@ export const OVERVIEW_HEIGHT = 372;
 
 export const TABLE_TITLE_HEIGHT = 40;
 export const TABLE_HEADING_HEIGHT = 30;
+export const HEADING_FONT_SIZE = 10;
 export const FONT_SIZE = 11;
 export const LINE_HEIGHT = 15;
 export const CELL_PADDING_X = 6;

@@ -20,6 +20,7 @@ const DEFAULT_COLUMN_WIDTH = 70;
 const COLUMN_WIDTHS: Partial<Record<LabelColumn | FigureColumn, number>> = {
   category: 86,
   unit: 62,
+  crossOutletVisitCount: 96,
   spendSen: 96,
 };
 /** A table starts on the next page unless this many of its rows fit. */

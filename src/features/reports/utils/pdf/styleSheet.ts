@@ -59,7 +59,7 @@ th {
   padding: 0 ${size.CELL_PADDING_X}px;
   color: ${colors.primary};
   background: ${tints.primary};
-  font-size: 10px;
+  font-size: ${size.HEADING_FONT_SIZE}px;
   line-height: 12px;
   text-align: right;
 }
