@@ -20,7 +20,7 @@ export const activity: Translation['activity'] = {
   visits: {
     title: 'Senarai kunjungan',
     crossOutletCount: '{{count, number}} dari cawangan lain',
-    crossOutlet: 'Cawangan lain',
+    crossOutlet: 'Rentas cawangan',
     voided: 'Dibatalkan',
     earned: '+{{count, number}} mata',
     deletedCustomer: 'Pelanggan dipadam',

@@ -57,7 +57,7 @@ export const customers: Translation['customers'] = {
     homeOutlet: 'Cawangan asal: {{outlet}}',
     birthday: 'Tarikh lahir: {{date}}',
     birthdayToday: 'Hari lahir hari ini',
-    crossOutlet: 'Cawangan lain',
+    crossOutlet: 'Rentas cawangan',
     optedOut: 'Tiada tawaran',
     visitCount: 'Kunjungan',
     totalSpend: 'Belanja',

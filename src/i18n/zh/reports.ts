@@ -105,7 +105,7 @@ export const reports: Translation['reports'] = {
     pointsOutstandingDetail: '所有顾客目前持有',
     topCustomers: '消费最高的顾客',
     lapsedRegulars: '60 天未到店的常客',
-    lastSeen: '上次到店：{{date}}',
+    lastSeen: '上次 {{date}}',
     byStaff: '按员工',
     redemptions: '兑换',
     voids: '作废消费',
