@@ -61,6 +61,21 @@ test('an unknown barcode fills in the form of a new item', async ({ page, arrang
   await expect(page.getByLabel('Barcode (optional)')).toHaveValue(BARCODE);
 });
 
+test("a barcode that only another outlet stocks suggests that outlet's product", async ({
+  page,
+  arrange,
+}) => {
+  await arrange.createItem(await arrange.createOutlet('Cheras'), { barcode: BARCODE });
+  await signIn(page, await arrange.createWorker(await arrange.createOutlet()));
+  await clickButton(page, 'Scan barcode');
+  await scanBarcode(page, BARCODE);
+  await clickButton(page, 'Add a new item');
+
+  await clickButton(page, 'Tiger Beer 320ml');
+
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Tiger Beer 320ml');
+});
+
 test('the item form reads a barcode from the camera', async ({ page, arrange }) => {
   await signIn(page, await arrange.createWorker(await arrange.createOutlet()));
   await clickButton(page, 'Add item');

@@ -120,6 +120,87 @@ test('a transfer whose reply is lost is sent once across a restart', async ({
   expect(data.results).toHaveLength(1);
 });
 
+test('a transfer whose reply is lost stays read-only when the next attempt is throttled', async ({
+  page,
+  arrange,
+}) => {
+  const { sender } = await arrangeOutlets(arrange);
+  await signIn(page, sender);
+  await reviewTransfer(page, 4);
+  await page.route('**/transfers', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await clickButton(page, 'Send 1 item');
+  await expect(page.getByText('Nothing is saved twice').last()).toBeVisible();
+  const json = { code: 'throttled', message: '', details: {} };
+  await page.route('**/transfers', (route) => route.fulfill({ status: 429, json }));
+
+  await clickButton(page, 'Send 1 item');
+
+  await expect(page.getByText('Too many tries')).toBeVisible();
+  await expect(page.getByLabel('Send to')).toBeHidden();
+});
+
+test('a receipt shown in cartons keeps the quantity that was sent', async ({ page, arrange }) => {
+  const { cheras, item, receiver } = await arrangeOutlets(arrange);
+  const fields = { name: 'Skol', packSize: 24, openingQuantity: 60 };
+  const skol = await arrange.createItem({ id: item.outletId }, fields);
+  await arrange.sendTransfer(cheras, [[skol, 50]]);
+  await signIn(page, receiver);
+  await clickButton(page, 'Stock is on its way from Bangsar');
+  await clickButton(page, /^Receive$/);
+
+  await clickButton(page, 'Use cartons of 24');
+
+  await expect(page.getByRole('textbox', { name: 'Cartons of 24' })).toHaveValue('2');
+  await expect(page.getByRole('textbox', { name: 'Loose cans' })).toHaveValue('2');
+});
+
+test('the field being typed in stays in view when a keyboard shrinks the receipt', async ({
+  page,
+  arrange,
+}) => {
+  const { cheras, item, receiver } = await arrangeOutlets(arrange);
+  const skol = await arrange.createItem({ id: item.outletId }, { name: 'Skol' });
+  const anchor = await arrange.createItem({ id: item.outletId }, { name: 'Anchor' });
+  await arrange.sendTransfer(cheras, [
+    [anchor, 1],
+    [skol, 1],
+    [item, 1],
+  ]);
+  await signIn(page, receiver);
+  await clickButton(page, 'Stock is on its way from Bangsar');
+  await clickButton(page, /^Receive$/);
+  const lastField = page.getByRole('textbox', { name: 'Arrived' }).nth(2);
+  await lastField.click();
+
+  await page.setViewportSize({ width: 390, height: 400 });
+
+  await expect(lastField).toBeInViewport({ ratio: 1 });
+});
+
+test('the only other outlet is the destination without being chosen', async ({ page, arrange }) => {
+  const { sender } = await arrangeOutlets(arrange);
+  await signIn(page, sender);
+  await openStockAction(page, 'Transfers');
+  await clickButton(page, 'Send stock');
+  await enterLine(page, TIGER, 4);
+  await clickButton(page, 'Review 1 item');
+
+  await clickButton(page, 'Send 1 item');
+
+  await expect(page.getByRole('button', { name: /To Cheras.*In transit/ })).toBeVisible();
+});
+
+test('a chain of one outlet is told that a transfer needs two', async ({ page, arrange }) => {
+  await signIn(page, await arrange.createWorker(await arrange.createOutlet()));
+
+  await openStockAction(page, 'Transfers');
+
+  await expect(page.getByText('A transfer needs a second outlet')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send stock' })).toBeHidden();
+});
+
 test('a refused transfer can be corrected and sent', async ({ page, arrange }) => {
   const { item, sender } = await arrangeOutlets(arrange);
   await signIn(page, sender);

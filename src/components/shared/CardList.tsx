@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -29,6 +29,8 @@ interface Props<Item> {
   empty?: ReactElement | null;
   onRefresh?: () => Promise<unknown>;
   paging?: Paging;
+  /** Keeps the row with the focused text field in view when the keyboard shrinks the list. */
+  hasFields?: boolean;
 }
 
 /** A virtualised list whose rows are drawn as cards. It leaves room for a floating button. */
@@ -42,16 +44,19 @@ export function CardList<Item>({
   empty,
   onRefresh,
   paging,
+  hasFields = false,
 }: Props<Item>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const refreshProps = usePullToRefresh(onRefresh);
+  const list = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const focusedIndex = useRef<number | null>(null);
   const entries = useMemo(
     () => buildListEntries(items, getKey, getSectionTitle),
     [items, getKey, getSectionTitle],
   );
 
-  function renderEntry({ item: entry }: { item: ListEntry<Item> }): ReactElement {
+  function renderEntry({ item: entry, index }: ListRenderItemInfo<ListEntry<Item>>): ReactElement {
     if (entry.type === 'section') {
       return (
         <Text role="heading" variant="label" color="secondaryText" style={styles.sectionTitle}>
@@ -60,10 +65,19 @@ export function CardList<Item>({
       );
     }
     return (
-      <View style={[styles.row, entry.isFirst && styles.first, entry.isLast && styles.last]}>
+      <View
+        onFocus={() => (focusedIndex.current = index)}
+        onBlur={() => (focusedIndex.current = null)}
+        style={[styles.row, entry.isFirst && styles.first, entry.isLast && styles.last]}
+      >
         {renderItem(entry.item)}
       </View>
     );
+  }
+
+  function scrollToFocusedRow(): void {
+    const index = focusedIndex.current;
+    if (hasFields && index !== null) void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
 
   function loadNextPage(): void {
@@ -73,6 +87,8 @@ export function CardList<Item>({
   return (
     <FlashList
       {...refreshProps}
+      ref={list}
+      onLayout={scrollToFocusedRow}
       tabIndex={0}
       data={entries}
       keyExtractor={(entry) => entry.key}

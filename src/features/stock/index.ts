@@ -12,6 +12,7 @@ import { ReverseMovementSheet } from './screens/ReverseMovementSheet';
 
 export { ItemThumbnail } from './components/ItemThumbnail';
 export { QuantityField } from './components/QuantityField';
+export { StockPreview } from './components/StockPreview';
 export { cacheItem } from './hooks/itemQueries';
 export { useLowStockCount, useOutletItems, useScopeItems } from './hooks/useItems';
 export { removeUpload, takeOverUploads } from './photos/photoQueue';
@@ -20,6 +21,7 @@ export { StockScreen } from './screens/StockScreen';
 export { CATEGORY_APPEARANCES, getCategoryLabel, getCategoryOptions } from './utils/categories';
 export { confirmQuantity } from './utils/confirmQuantity';
 export { normalizeBarcode, type StockItem } from './utils/items';
+export { describeEarlierCount } from './utils/movements';
 export { searchItems } from './utils/searchItems';
 export { describeStockWrite, openStockWriteEditor } from './utils/stockWrites';
 export { formatQuantity, formatUnit } from './utils/units';

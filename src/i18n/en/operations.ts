@@ -143,6 +143,7 @@ export const operations = {
     empty: {
       title: 'No transfers here',
       hint: 'Stock that you send to another outlet, or that is sent to you, shows here.',
+      oneOutletHint: 'A transfer needs a second outlet. An admin can add one.',
     },
     status: {
       sent: 'In transit',

@@ -127,6 +127,7 @@ export const stock = {
     reason: 'Reason',
     note: 'Note (optional)',
     stockAfter: 'Stock after',
+    notEnough: 'Not enough. In stock:',
     difference: 'Difference {{difference}}',
     noDifference: 'The count matches',
     offerCount: 'More on the shelf? Count stock',

@@ -19,6 +19,7 @@ export {
 } from './queryClient';
 export { CACHE_KEY_PREFIX } from './queryPersistence';
 export { deleteUnreadableWrites, findWrite, resolveRecordId } from './queueStorage';
+export { isRejection } from './sendWrite';
 export { submitWrite, submitWrites } from './submitWrite';
 export { getUnacknowledgedRecordIds, keepUnacknowledgedRows } from './unacknowledged';
 export { findDependents, isWaiting } from './writes';

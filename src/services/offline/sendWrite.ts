@@ -34,7 +34,8 @@ export async function sendWrite(write: QueuedWrite, context: SendContext): Promi
   return form ? 'confirmed' : 'settled';
 }
 
-function isRejection({ code, status }: ApiError): boolean {
+/** Whether the server decided against the request, as opposed to an attempt that may be repeated. */
+export function isRejection({ code, status }: ApiError): boolean {
   if (code === 'network' || status === null) return false;
   return status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }

@@ -34,12 +34,14 @@ export interface SubmitResult {
  *
  * `failedWriteId` names a write in Failed sync that this one corrects. The correction keeps that
  * write's key, time and position, so that the two can never both be applied.
+ * With `isRedated` it takes the current time instead.
  */
 export async function submitWrite(
   request: WriteRequest,
   failedWriteId?: string,
+  { isRedated = false } = {},
 ): Promise<SubmitResult> {
-  const storeTask = () => storeRequest(request, failedWriteId);
+  const storeTask = () => storeRequest(request, failedWriteId, isRedated);
   // Only a correction changes stored writes, so no new write waits for a request in flight.
   const { write, answered } = await (failedWriteId
     ? lockRecords([request.recordId], storeTask)
@@ -64,10 +66,15 @@ export async function submitWrites(
 async function storeRequest(
   request: WriteRequest,
   failedWriteId: string | undefined,
+  isRedated: boolean,
 ): Promise<{ write: QueuedWrite; answered: Promise<Answer> }> {
   const failedWrite = findWrite(failedWriteId);
   // The key is kept even when the failed write has left the queue, as it may have been applied.
-  const write = buildWrite(request, failedWrite ?? { id: failedWriteId });
+  const write = buildWrite(request, {
+    id: failedWriteId,
+    sequence: failedWrite?.sequence,
+    occurredAt: isRedated ? undefined : failedWrite?.occurredAt,
+  });
   const dependents = failedWrite ? findDependents(failedWrite, getWrites()) : [];
   await storeWrites([write, ...dependents.map(clearFailure)]);
 

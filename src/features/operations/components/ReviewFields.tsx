@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField, TextField, type Form } from '../../../components/forms';
 import type { MovementReason } from '../../../services/api';
-import { useActiveOutlets } from '../../outlets';
+import { useDestinations } from '../hooks/useDestinations';
 import { useEditDraft } from '../hooks/useDraft';
 import type { DraftDetails, DraftLocator } from '../utils/draft';
 
@@ -22,7 +22,7 @@ export function ReviewFields({ locator, form }: Props) {
   const { kind, outletId } = locator;
   const { t } = useTranslation();
   const editDraft = useEditDraft(locator);
-  const destinations = useActiveOutlets().filter(({ id }) => id !== outletId);
+  const destinations = useDestinations(outletId);
 
   function bindDetail<Name extends keyof DraftDetails>(name: Name) {
     return {

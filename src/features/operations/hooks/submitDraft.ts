@@ -1,5 +1,10 @@
 import { api, ApiError } from '../../../services/api';
-import { resolveRecordId, stampOccurrence, submitWrites } from '../../../services/offline';
+import {
+  isRejection,
+  resolveRecordId,
+  stampOccurrence,
+  submitWrites,
+} from '../../../services/offline';
 import type { DraftDetails, DraftLocator } from '../utils/draft';
 import { buildLineWrites, type SubmittedDraft } from '../utils/draftWrites';
 import { clearDraft, updateDraft } from './useDraft';
@@ -30,7 +35,9 @@ export async function sendDraft(locator: DraftLocator, details: DraftDetails): P
       }),
     );
   } catch (error) {
-    if (isRefusal(error)) await updateDraft(locator, () => ({ ...draft, submittedAt: null }));
+    if (error instanceof ApiError && isRejection(error)) {
+      await updateDraft(locator, () => ({ ...draft, submittedAt: null }));
+    }
     throw error;
   }
   await clearDraft(locator);
@@ -41,9 +48,4 @@ function lockDraft(locator: DraftLocator, details: DraftDetails): Promise<Submit
   return updateDraft(locator, ({ submittedAt, ...draft }) =>
     submittedAt ? { ...draft, submittedAt } : { ...draft, details, submittedAt: stampOccurrence() },
   );
-}
-
-function isRefusal(error: unknown): boolean {
-  if (!(error instanceof ApiError) || error.code === 'network') return false;
-  return error.status !== null && error.status < 500;
 }

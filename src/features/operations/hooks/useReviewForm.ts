@@ -10,6 +10,7 @@ import { buildOptionalTextRule, MAX_NOTE_LENGTH } from '../../../utils/validatio
 import { outletRule } from '../../outlets';
 import type { Draft, DraftDetails, DraftKind, DraftLocator } from '../utils/draft';
 import { queueDraft, sendDraft } from './submitDraft';
+import { useDestinations } from './useDestinations';
 import type { ReviewLine } from './useReviewLines';
 
 const MAX_TRANSFER_LINES = 500;
@@ -25,6 +26,9 @@ export function useReviewForm(
   const navigation = useNavigation();
   const toast = useToast();
   const isTransfer = locator.kind === 'transfer';
+  const destinations = useDestinations(locator.outletId);
+  const onlyDestination = destinations.length === 1 ? destinations[0] : undefined;
+  const toOutletId = onlyDestination?.id ?? draft.details.toOutletId;
 
   async function saveDraft(details: DraftDetails): Promise<FormSuccess | null> {
     const obstacle = describeObstacle(locator.kind, reviewLines);
@@ -42,7 +46,7 @@ export function useReviewForm(
   }
 
   return useForm({
-    initialValues: draft.details,
+    initialValues: { ...draft.details, toOutletId },
     schema: object({
       note: buildOptionalTextRule(MAX_NOTE_LENGTH),
       toOutletId: isTransfer ? outletRule : string(),

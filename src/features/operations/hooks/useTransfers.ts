@@ -54,7 +54,7 @@ export async function runTransferStep(request: () => Promise<{ data: Transfer }>
     cacheTransfer((await request()).data);
   } finally {
     markQueriesStale();
-    for (const root of ['items', 'products', 'transfers']) {
+    for (const root of ['items', 'transfers']) {
       void queryClient.refetchQueries({ queryKey: [root], type: 'active' });
     }
   }

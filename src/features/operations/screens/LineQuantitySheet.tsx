@@ -3,17 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { FormSheet, ResultPreview, useForm } from '../../../components/forms';
+import { FormSheet, useForm } from '../../../components/forms';
 import { Button, Sheet } from '../../../components/shared';
 import { ApiError } from '../../../services/api';
 import { resolveRecordId, stampOccurrence } from '../../../services/offline';
-import { formatTime } from '../../../utils/dateFormat';
 import { parseWholeNumber } from '../../../utils/numbers';
 import { buildWholeNumberRule, MAX_ITEM_QUANTITY } from '../../../utils/validation';
 import {
   confirmQuantity,
+  describeEarlierCount,
   formatQuantity,
   QuantityField,
+  StockPreview,
   useOutletItems,
   type StockItem,
 } from '../../stock';
@@ -100,10 +101,7 @@ function LineForm({ locator, draft, item, itemId }: Props) {
         label={t(isCount ? 'stock.movement.countedQuantity' : 'stock.movement.quantity')}
         hint={
           isCount && initialLine
-            ? t('operations.line.lastCount', {
-                count: initialLine.quantity,
-                time: formatTime(initialLine.enteredAt),
-              })
+            ? describeEarlierCount(initialLine.quantity, initialLine.enteredAt)
             : undefined
         }
         min={min}
@@ -112,12 +110,7 @@ function LineForm({ locator, draft, item, itemId }: Props) {
         autoFocus
         onSubmitEditing={form.submit}
       />
-      <ResultPreview
-        label={t('stock.movement.stockAfter')}
-        before={item.quantity}
-        after={stockAfter}
-        tone={(stockAfter ?? 0) < 0 ? 'danger' : 'primary'}
-      />
+      <StockPreview before={item.quantity} after={stockAfter} lowThreshold={item.lowThreshold} />
       {initialLine && (
         <Button
           variant="text"

@@ -63,6 +63,7 @@ function ReceiptForm({ transfer }: { transfer: Transfer }) {
       }
     >
       <CardList
+        hasFields
         items={lines}
         getKey={(line) => line.id}
         renderItem={(line) => (

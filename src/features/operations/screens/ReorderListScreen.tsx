@@ -11,7 +11,7 @@ import { useDevice } from '../../../services/device';
 import { spacing } from '../../../theme';
 import { formatInteger } from '../../../utils/numbers';
 import { useOutletNames } from '../../outlets';
-import { formatQuantity, formatUnit, ItemThumbnail } from '../../stock';
+import { formatQuantity, formatUnit, ItemThumbnail, useOutletItems } from '../../stock';
 import { useReorderList } from '../hooks/useReorderList';
 import { buildOrderMessage, describeDaysLeft, getSuggestedPacks } from '../utils/reorder';
 
@@ -24,6 +24,7 @@ export function ReorderListScreen({ route }: StaticScreenProps<{ outletId: strin
   const outletName = useOutletNames()(outletId);
   const query = useReorderList(outletId);
   const lines = query.data ?? [];
+  const { data: items } = useOutletItems(outletId);
 
   function shareOrder(): void {
     exports
@@ -38,7 +39,7 @@ export function ReorderListScreen({ route }: StaticScreenProps<{ outletId: strin
       <Row
         title={name}
         subtitle={t('stock.movement.inStock', { quantity: formatQuantity(quantity, unit) })}
-        leading={<ItemThumbnail item={{ category: line.category }} />}
+        leading={<ItemThumbnail item={items?.find(({ id }) => id === itemId) ?? line} />}
         trailing={
           <RowValue
             color="primary"

@@ -19,7 +19,7 @@ import { spacing } from '../../../theme';
 import { toLocalDate } from '../../../utils/calendar';
 import { formatRelativeDate, formatTime } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
-import { useOutletNames } from '../../outlets';
+import { useActiveOutlets, useOutletNames } from '../../outlets';
 import { cacheTransfer, useTransfers } from '../hooks/useTransfers';
 import { getOutletRoute } from '../utils/outletTasks';
 import { describeRoute, describeStatus } from '../utils/transfers';
@@ -33,6 +33,7 @@ export function TransfersScreen({ route }: StaticScreenProps<{ outletId: string 
   const navigation = useNavigation();
   const today = useToday();
   const getOutletName = useOutletNames();
+  const canSend = useActiveOutlets().length > 1;
   const [status, setStatus] = useState<TransferStatus | 'all'>('all');
   const query = useTransfers(outletId, status === 'all' ? undefined : status);
 
@@ -87,20 +88,22 @@ export function TransfersScreen({ route }: StaticScreenProps<{ outletId: string 
               icon="swap-horizontal"
               tone="purple"
               title={t('operations.transfers.empty.title')}
-              hint={t('operations.transfers.empty.hint')}
+              hint={t(`operations.transfers.empty.${canSend ? 'hint' : 'oneOutletHint'}`)}
             />
           ) : (
             <QueryFallback query={query} />
           )
         }
       />
-      <FloatingButton
-        isAboveInset
-        label={t('operations.transfer.title')}
-        onPress={() =>
-          navigation.dispatch(StackActions.push(...getOutletRoute('transfer', outletId)))
-        }
-      />
+      {canSend && (
+        <FloatingButton
+          isAboveInset
+          label={t('operations.transfer.title')}
+          onPress={() =>
+            navigation.dispatch(StackActions.push(...getOutletRoute('transfer', outletId)))
+          }
+        />
+      )}
     </DetailScreen>
   );
 }

@@ -41,7 +41,12 @@ export const ItemRow = memo(function ItemRow({
       leading={<ItemThumbnail item={item} />}
       trailing={
         <View style={isNarrow ? styles.stacked : styles.inline}>
-          <StockBadges isLow={isLow} quantity={quantity} isPending={item.isPending} />
+          <StockBadges
+            isLow={isLow}
+            quantity={quantity}
+            isPending={item.isPending}
+            isCompact={isNarrow}
+          />
           <RowValue
             value={formatInteger(quantity)}
             caption={formatUnit(item.unit, quantity)}

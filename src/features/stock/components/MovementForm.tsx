@@ -1,12 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  FieldRow,
-  FormSheet,
-  ResultPreview,
-  SelectField,
-  TextField,
-} from '../../../components/forms';
+import { FieldRow, FormSheet, SelectField, TextField } from '../../../components/forms';
 import { Banner, Button } from '../../../components/shared';
 import { hasErrorCode } from '../../../services/api';
 import { formatSignedInteger, parseWholeNumber } from '../../../utils/numbers';
@@ -14,11 +8,13 @@ import { joinDetails } from '../../../utils/text';
 import { useMovementForm, type MovementFormOptions } from '../hooks/useMovementForm';
 import {
   calculateResultingQuantity,
+  describeEarlierCount,
   MOVEMENT_APPEARANCES,
   REASONS_BY_TYPE,
 } from '../utils/movements';
 import { formatQuantity } from '../utils/units';
 import { QuantityField } from './QuantityField';
+import { StockPreview } from './StockPreview';
 
 export function MovementForm({
   onCount,
@@ -26,24 +22,19 @@ export function MovementForm({
 }: MovementFormOptions & { onCount: () => void }) {
   const { t } = useTranslation();
   const { item, type } = options;
-  const { form, minQuantity, currentQuantity } = useMovementForm(options);
+  const { form, minQuantity, currentQuantity, failedCount } = useMovementForm(options);
   const isCount = type === 'correction';
   const quantity = parseWholeNumber(form.values.quantity);
   const result =
     quantity === null ? null : calculateResultingQuantity(currentQuantity, type, quantity);
   const title = t(`stock.movement.title.${type}`);
 
-  function getPreviewLabel(): string {
-    if (!isCount || result === null) return t('stock.movement.stockAfter');
+  function getPreviewLabel(): string | undefined {
+    if (!isCount || result === null) return undefined;
     if (result === currentQuantity) return t('stock.movement.noDifference');
     return t('stock.movement.difference', {
       difference: formatSignedInteger(result - currentQuantity),
     });
-  }
-
-  function getPreviewTone() {
-    if (result !== null && result < 0) return 'danger';
-    return (result ?? currentQuantity) <= item.lowThreshold ? 'warning' : 'primary';
   }
 
   const shortageNotice = hasErrorCode(form.submitError, 'insufficient_stock') && (
@@ -73,6 +64,7 @@ export function MovementForm({
         <QuantityField
           {...form.bindField('quantity')}
           label={t(isCount ? 'stock.movement.countedQuantity' : 'stock.movement.quantity')}
+          hint={failedCount && describeEarlierCount(failedCount.quantity, failedCount.occurredAt)}
           min={minQuantity}
           unit={item.unit}
           packSize={item.packSize}
@@ -90,12 +82,14 @@ export function MovementForm({
         )}
       </FieldRow>
       <TextField {...form.bindField('note')} label={t('stock.movement.note')} />
-      <ResultPreview
-        label={getPreviewLabel()}
-        before={currentQuantity}
-        after={result}
-        tone={getPreviewTone()}
-      />
+      {!shortageNotice && (
+        <StockPreview
+          label={getPreviewLabel()}
+          before={currentQuantity}
+          after={result}
+          lowThreshold={item.lowThreshold}
+        />
+      )}
     </FormSheet>
   );
 }

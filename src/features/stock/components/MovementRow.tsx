@@ -7,6 +7,7 @@ import { spacing } from '../../../theme';
 import { formatSignedInteger } from '../../../utils/numbers';
 import {
   formatMovementDetails,
+  formatMovementNote,
   formatMovementTitle,
   MOVEMENT_APPEARANCES,
   type HistoryEntry,
@@ -29,6 +30,7 @@ export function MovementRow({ entry, onReverse }: Props) {
     <Row
       title={formatMovementTitle(entry)}
       subtitle={formatMovementDetails(entry)}
+      note={formatMovementNote(entry)}
       isStruck={entry.reversed}
       leading={
         <View>

@@ -10,19 +10,20 @@ import { searchItems } from '../utils/searchItems';
 import { formatUnit } from '../utils/units';
 import { ItemThumbnail } from './ItemThumbnail';
 
-const MIN_NAME_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 3;
 
 interface Props {
   products: Product[];
-  name: string;
+  /** Part of a name or of a barcode. */
+  query: string;
   onSelect: (product: Product) => void;
 }
 
-export function ProductSuggestions({ products, name, onSelect }: Props) {
+export function ProductSuggestions({ products, query, onSelect }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const matches = name.trim().length < MIN_NAME_LENGTH ? [] : searchItems(products, name);
+  const matches = query.trim().length < MIN_QUERY_LENGTH ? [] : searchItems(products, query);
   if (matches.length === 0) return null;
 
   return (

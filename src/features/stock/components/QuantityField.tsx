@@ -6,7 +6,7 @@ import { StepperField } from '../../../components/forms';
 import { Text, Touchable } from '../../../components/shared';
 import { spacing } from '../../../theme';
 import { parseWholeNumber } from '../../../utils/numbers';
-import { convertPacksToUnits, type PackEntry } from '../utils/packs';
+import { convertPacksToUnits, convertUnitsToPacks, type PackEntry } from '../utils/packs';
 import { formatQuantity, formatUnit } from '../utils/units';
 
 interface Props extends ComponentProps<typeof StepperField> {
@@ -21,6 +21,7 @@ export function QuantityField({ unit, packSize, ...props }: Props) {
   const { t } = useTranslation();
   const [lastEntry, setLastEntry] = useState<PackEntry | null>(null);
   const { value, onChange } = props;
+  const [initialValue] = useState(value);
   const hasPacks = packSize !== null && packSize > 1;
   // A change of `value` or `packSize` from outside returns the field to units.
   const entry =
@@ -33,11 +34,18 @@ export function QuantityField({ unit, packSize, ...props }: Props) {
     onChange(convertPacksToUnits(nextEntry, packSize ?? 1));
   }
 
-  /** The typed number stays, and changes its meaning. */
-  function togglePacks(): void {
-    if (!entry) return changeEntry({ packs: value, looseUnits: '' });
+  /** A number that was just typed, or the default of 1, counts packs. A saved one keeps its total. */
+  function switchToPacks(): void {
+    const isSavedTotal = value === initialValue && total !== null && total > 1;
+    changeEntry(
+      isSavedTotal ? convertUnitsToPacks(total, packSize ?? 1) : { packs: value, looseUnits: '' },
+    );
+  }
+
+  /** Packs alone go back to the typed number. With loose units, the total stays. */
+  function switchToUnits({ packs, looseUnits }: PackEntry): void {
     setLastEntry(null);
-    onChange(entry.packs);
+    if (looseUnits === '') onChange(packs);
   }
 
   return (
@@ -66,7 +74,11 @@ export function QuantityField({ unit, packSize, ...props }: Props) {
         />
       )}
       {hasPacks && (
-        <Touchable onPress={togglePacks} hitSlop={TOGGLE_HIT_SLOP} style={styles.toggle}>
+        <Touchable
+          onPress={() => (entry ? switchToUnits(entry) : switchToPacks())}
+          hitSlop={TOGGLE_HIT_SLOP}
+          style={styles.toggle}
+        >
           <Text variant="label" color="primary">
             {entry
               ? t('stock.quantityField.useUnits', { unit: pluralUnit })

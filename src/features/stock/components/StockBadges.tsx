@@ -9,17 +9,18 @@ interface Props {
   isLow: boolean;
   quantity: number;
   isPending?: boolean;
+  isCompact?: boolean;
 }
 
 /** Stacked, so that both fit beside a name on a narrow phone. */
-export function StockBadges({ isLow, quantity, isPending = false }: Props) {
+export function StockBadges({ isLow, quantity, isPending = false, isCompact }: Props) {
   const { t } = useTranslation();
   if (!isLow && !isPending) return null;
   const label = t(quantity === 0 ? 'stock.badges.out' : 'stock.badges.low');
   return (
     <View style={styles.badges}>
       {isLow && <Badge label={label} tone="danger" isSolid />}
-      {isPending && <PendingBadge />}
+      {isPending && <PendingBadge isCompact={isCompact} />}
     </View>
   );
 }

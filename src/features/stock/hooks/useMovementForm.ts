@@ -47,7 +47,8 @@ export function useMovementForm({ item, type, failedWriteId }: MovementFormOptio
 
     setQuantityAtSubmit(item.quantity);
     try {
-      return await submitWrite({ kind: 'createMovement', ...record, body }, failedWriteId);
+      const request = { kind: 'createMovement', ...record, body } as const;
+      return await submitWrite(request, failedWriteId, { isRedated: isCount });
     } catch (error) {
       setQuantityAtSubmit(null);
       throw error;
@@ -55,7 +56,8 @@ export function useMovementForm({ item, type, failedWriteId }: MovementFormOptio
   }
 
   const initialValues = {
-    quantity: String(failedBody?.countedQuantity ?? failedBody?.quantity ?? (isCount ? '' : 1)),
+    // A count is dated when it is saved, so confirming a failed one would undo the sales since.
+    quantity: isCount ? '' : String(failedBody?.quantity ?? 1),
     reason: failedBody?.reason ?? REASONS_BY_TYPE[type][0],
     note: failedBody?.note ?? '',
   };
@@ -74,7 +76,11 @@ export function useMovementForm({ item, type, failedWriteId }: MovementFormOptio
     },
   });
 
-  return { form, minQuantity, currentQuantity: quantityAtSubmit ?? item.quantity };
+  const failedCount =
+    failedWrite && isCount
+      ? { quantity: failedBody?.countedQuantity ?? 0, occurredAt: failedWrite.occurredAt }
+      : undefined;
+  return { form, minQuantity, failedCount, currentQuantity: quantityAtSubmit ?? item.quantity };
 }
 
 /** The server's checks, for when it cannot be asked. */

@@ -49,7 +49,11 @@ export function AddItemScreen({ route: { params } }: StaticScreenProps<AddItemPa
         <FormSection>
           <IdentityFields form={form}>
             {!matchingProduct && (
-              <ProductSuggestions products={products} name={values.name} onSelect={selectProduct} />
+              <ProductSuggestions
+                products={products}
+                query={values.name || values.barcode}
+                onSelect={selectProduct}
+              />
             )}
           </IdentityFields>
           <FieldRow>

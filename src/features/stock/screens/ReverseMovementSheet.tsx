@@ -2,13 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { FormSheet, ResultPreview, TextField, useForm } from '../../../components/forms';
+import { FormSheet, TextField, useForm } from '../../../components/forms';
 import { Card, Text } from '../../../components/shared';
 import { useIdempotencyHeaders } from '../../../hooks/useIdempotencyHeaders';
 import { api, type Item, type Movement } from '../../../services/api';
 import { markQueriesStale } from '../../../services/offline';
 import { buildOptionalTextRule, MAX_NOTE_LENGTH } from '../../../utils/validation';
 import { MovementRow } from '../components/MovementRow';
+import { StockPreview } from '../components/StockPreview';
 import { cacheMovementResult } from '../hooks/movementQueries';
 import { isCoveredByCount } from '../utils/pendingStock';
 
@@ -54,11 +55,10 @@ export function ReverseMovementSheet({
         {t(isCovered ? 'stock.reversal.explanationAfterCount' : 'stock.reversal.explanation')}
       </Text>
       <TextField {...form.bindField('note')} label={t('stock.movement.note')} />
-      <ResultPreview
-        label={t('stock.movement.stockAfter')}
+      <StockPreview
         before={item.quantity}
         after={isCovered ? null : item.quantity - movement.quantityDelta}
-        tone="primary"
+        lowThreshold={item.lowThreshold}
       />
     </FormSheet>
   );

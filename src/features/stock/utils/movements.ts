@@ -43,15 +43,25 @@ export function formatMovementTitle({ type, quantity, reason, reversalOfId }: Mo
   );
 }
 
-/** `11:40 am · Siti · Dented cans` */
+/** `11:40 am · Siti` */
 export function formatMovementDetails(movement: Movement): string {
-  return joinDetails(formatTime(movement.occurredAt), movement.staffName, formatNote(movement));
+  return joinDetails(formatTime(movement.occurredAt), movement.staffName);
 }
 
-function formatNote({ note, lateOffset, transferId, reversalOfId, type }: Movement): string | null {
+export function formatMovementNote({
+  note,
+  lateOffset,
+  transferId,
+  reversalOfId,
+  type,
+}: Movement): string | null {
   if (lateOffset) return i18n.t('stock.history.lateOffset');
   if (!transferId || !note || reversalOfId) return note;
   return i18n.t(`stock.history.${type === 'in' ? 'transferFrom' : 'transferTo'}`, { outlet: note });
+}
+
+export function describeEarlierCount(quantity: number, countedAt: string): string {
+  return i18n.t('operations.line.lastCount', { count: quantity, time: formatTime(countedAt) });
 }
 
 export function buildPendingEntry({

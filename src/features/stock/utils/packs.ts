@@ -5,6 +5,11 @@ export interface PackEntry {
   looseUnits: string;
 }
 
+export function convertUnitsToPacks(unitCount: number, packSize: number): PackEntry {
+  const packs = String(Math.floor(unitCount / packSize));
+  return { packs, looseUnits: String(unitCount % packSize) };
+}
+
 /** Returns the text of a quantity in units. Blank stays blank, and invalid text stays invalid. */
 export function convertPacksToUnits({ packs, looseUnits }: PackEntry, packSize: number): string {
   if (packs.trim() === '' && looseUnits.trim() === '') return '';
