@@ -10,6 +10,7 @@ import {
   showAllOutlets,
   submitMovement,
 } from '../support/stock';
+import { reconnectToFailedSync } from '../support/sync';
 
 const SERVER_ERROR = { status: 500, json: { code: 'server_error', message: '', details: {} } };
 
@@ -99,6 +100,41 @@ test('an admin manages items', async ({ page, capture }) => {
 
 test.describe('with no items', () => {
   test.use({ demoData: false });
+
+  test('pending, failed and empty lists', async ({ page, context, arrange, capture }) => {
+    const outlet = await arrange.createOutlet('Bangsar');
+    await arrange.createOutlet('Cheras');
+    const item = await arrange.createItem(outlet, { name: 'Guinness Foreign Extra 320ml' });
+    const note =
+      'Dented on the lorry, and the driver took them back to the depot for a credit note';
+    await arrange.createMovement(item, { type: 'out', reason: 'damage', quantity: 1, note });
+    await signIn(page, ADMIN);
+    await page.getByRole('radio', { name: 'Archived' }).click();
+    await expect(page.getByText('No archived items')).toBeVisible();
+    await capture('stock-archived-empty');
+
+    await page.getByRole('radio', { name: 'All' }).click();
+    await getItemRow(page, 'Guinness').click();
+    await expect(page.getByText(note)).toBeVisible();
+    await capture('stock-long-note');
+
+    await context.setOffline(true);
+    await submitMovement(page, 'Count stock', 2);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.reload();
+    await expect(getItemRow(page, 'Guinness')).toBeVisible();
+    await capture('stock-list-pending');
+
+    await arrange.createMovement(item, { type: 'out', reason: 'sale', quantity: 3 });
+    await reconnectToFailedSync(page);
+    await getButton(page, 'Edit').click();
+    await capture('stock-recount');
+
+    await context.setOffline(true);
+    await page.reload();
+    await showAllOutlets(page);
+    await capture('stock-offline-uncached');
+  });
 
   test('loading, failing and adding the first item', async ({ page, arrange, capture }) => {
     const worker = await arrange.createWorker(await arrange.createOutlet('Bangsar'));

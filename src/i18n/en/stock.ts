@@ -75,6 +75,7 @@ export const stock = {
     packSize: '{{quantity}} a carton',
     barcode: 'Barcode {{barcode}}',
     archived: 'This item is archived. It takes no new stock.',
+    archivedForWorker: 'This item is archived. Ask an admin to restore it.',
     edit: 'Edit item',
     archive: 'Archive item',
     restore: 'Restore item',

@@ -134,6 +134,7 @@ export const operations: Translation['operations'] = {
     empty: {
       title: 'Tiada pindahan',
       hint: 'Stok yang anda hantar ke cawangan lain, atau yang dihantar kepada anda, muncul di sini.',
+      oneOutletHint: 'Pindahan memerlukan cawangan kedua. Admin boleh menambahnya.',
     },
     status: {
       sent: 'Dihantar',

@@ -125,7 +125,11 @@ export const operations: Translation['operations'] = {
     to: '发往 {{name}}',
     filter: '显示',
     all: '全部',
-    empty: { title: '没有调货记录', hint: '你发往其他分店或发给你的货会显示在这里。' },
+    empty: {
+      title: '没有调货记录',
+      hint: '你发往其他分店或发给你的货会显示在这里。',
+      oneOutletHint: '调货需要至少两家分店。管理员可以添加分店。',
+    },
     status: { sent: '运送中', incoming: '待签收', received: '已签收', cancelled: '已取消' },
     missing: '短少 {{count, number}}',
     missingNotice: '有 {{count, number}} 件未送达',

@@ -89,7 +89,7 @@ export function ItemDetail({ item, refetchItem }: Props) {
                 <Banner
                   tone="neutral"
                   icon="archive-outline"
-                  message={t('stock.detail.archived')}
+                  message={t(isAdmin ? 'stock.detail.archived' : 'stock.detail.archivedForWorker')}
                 />
               )}
               <ItemSummary item={item} today={today} />
