@@ -6,6 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { buildListEntries, type ListEntry } from './listEntries';
 import { Text } from './Text';
 
@@ -77,7 +78,10 @@ export function CardList<Item>({
 
   function scrollToFocusedRow(): void {
     const index = focusedIndex.current;
-    if (hasFields && index !== null) void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    if (!hasFields || index === null) return;
+    // `scrollToIndex` would still clamp to the list's previous height.
+    const layout = list.current?.getLayout(index);
+    if (layout) list.current?.scrollToOffset({ offset: layout.y, skipFirstItemOffset: false });
   }
 
   function loadNextPage(): void {
@@ -94,6 +98,7 @@ export function CardList<Item>({
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
+      CellRendererComponent={ListCell}
       onEndReached={loadNextPage}
       // By default a row added at the top, or a changed filter, would keep the old rows in view.
       maintainVisibleContentPosition={{ disabled: true }}

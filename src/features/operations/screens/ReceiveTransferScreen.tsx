@@ -116,7 +116,7 @@ function ReceiptRow({ line, value, onChange }: ReceiptRowProps) {
           // The list recycles rows, and the field holds its choice of packs or units.
           key={line.id}
           unit={line.unit}
-          packSize={line.packSize}
+          packSize={line.quantity >= (line.packSize ?? 0) ? line.packSize : null}
           label={t('operations.transfers.receive.arrived')}
           value={value}
           onChange={onChange}
