@@ -20,6 +20,7 @@ test('signing in stores the token on the device', async () => {
   await submitSignIn();
 
   await screen.findByText('Bangsar');
+  await flushUpdates();
   expect(await device.tokenStorage.read()).toBe('token-staff-worker');
 });
 
