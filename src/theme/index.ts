@@ -3,4 +3,4 @@ export { buildNavigationTheme, buildPaperTheme } from './libraryThemes';
 export { radius } from './radius';
 export { spacing, TOUCH_TARGET_SIZE } from './spacing';
 export { createThemedStyles, lightTheme, useTheme } from './theme';
-export { fontAssets, fonts, typography, type TextVariant } from './typography';
+export { fontAssets, typography, type TextVariant } from './typography';
