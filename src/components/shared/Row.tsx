@@ -34,13 +34,13 @@ export function Row({
         <Text
           variant="bodyStrong"
           color={isStruck ? 'secondaryText' : 'text'}
-          numberOfLines={2}
+          numberOfLines={4}
           style={isStruck && styles.struck}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="secondaryText" numberOfLines={3}>
+          <Text variant="caption" color="secondaryText" numberOfLines={5}>
             {subtitle}
           </Text>
         ) : null}
