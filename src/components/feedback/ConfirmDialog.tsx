@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 import { create } from 'zustand';
 
 import { radius, spacing } from '../../theme';
 import { Button } from '../shared/Button';
+import { DialogPortal } from '../shared/DialogPortal';
 import { Text } from '../shared/Text';
 
 interface Question {
@@ -40,7 +41,7 @@ export function ConfirmDialogHost() {
   if (!question) return null;
 
   return (
-    <Portal>
+    <DialogPortal>
       <Dialog visible onDismiss={() => answerQuestion(false)} style={styles.dialog}>
         <View role="alertdialog" aria-label={question.title} style={styles.content}>
           <Text role="heading" variant="heading">
@@ -64,7 +65,7 @@ export function ConfirmDialogHost() {
           </View>
         </View>
       </Dialog>
-    </Portal>
+    </DialogPortal>
   );
 }
 

@@ -2,10 +2,11 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { radius, spacing, useTheme } from '../../theme';
 import { Button } from '../shared/Button';
+import { DialogPortal } from '../shared/DialogPortal';
 import type { ChoiceProps } from '../shared/option';
 
 /**
@@ -52,12 +53,12 @@ export function PickerOverlay<Value extends string>({
         }}
       />
       {isWheelOpen && (
-        <Portal>
+        <DialogPortal>
           <Dialog visible onDismiss={() => setIsWheelOpen(false)} style={styles.dialog}>
             {picker}
             <Button label={t('common.done')} onPress={() => setIsWheelOpen(false)} />
           </Dialog>
-        </Portal>
+        </DialogPortal>
       )}
     </>
   );
