@@ -37,6 +37,9 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
   const visits = useVisits(customerId, canFetch);
   const ledger = useLedger(customerId, canFetch);
 
+  const refetchCustomer = () =>
+    queryClient.refetchQueries({ queryKey: getCustomerKey(customerId) });
+
   const isVisitsTab = tab === 'visits';
   const query = isVisitsTab ? visits : ledger;
   const isKnown = !isOnServer || query.data !== undefined;
@@ -79,7 +82,14 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
         />
       );
     }
-    if (isOnline) return <QueryFallback query={query} skeleton={<SkeletonRows rowCount={4} />} />;
+    if (isOnline) {
+      return (
+        <QueryFallback
+          query={{ error: query.error, refetch: refetchCustomer }}
+          skeleton={<SkeletonRows rowCount={4} />}
+        />
+      );
+    }
     return (
       <EmptyState
         icon="cloud-off-outline"
@@ -124,7 +134,7 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
           </Text>
         ) : null
       }
-      onRefresh={() => queryClient.refetchQueries({ queryKey: getCustomerKey(customerId) })}
+      onRefresh={refetchCustomer}
       paging={query}
     />
   );

@@ -99,6 +99,18 @@ test("the customer's screen marks a birthday that is today", async () => {
   expect(await screen.findByText('Birthday today')).toBeOnTheScreen();
 });
 
+test('retrying a failed history also loads the statistics', async () => {
+  const server = mockCustomerBackend();
+  server.on(`GET ${CUSTOMER_PATH}`, buildErrorReply(500, 'server_error'));
+  server.on(`GET ${CUSTOMER_PATH}/points`, buildErrorReply(500, 'server_error'));
+  await openCustomer();
+  server.on(`GET ${CUSTOMER_PATH}`, { body: buildCustomerDetail({ totalSpendSen: 34_660 }) });
+
+  await press('Try again');
+
+  expect(await screen.findByText('RM346.60')).toBeOnTheScreen();
+});
+
 describe('logging a visit', () => {
   test.each([
     [1.15, '100.00', 'Earns 115 points'],
