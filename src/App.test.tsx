@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from './testing/fakeDevice';
-import { fillField, flushUpdates, press } from './testing/interactions';
+import { fillField, flushUpdates, press, waitForTabTransition } from './testing/interactions';
 import { buildErrorReply, buildListReply } from './testing/mockApi';
 import { mockBackend } from './testing/mockBackend';
 import { ADMIN, BANGSAR, CHERAS, WORKER } from './testing/records';
@@ -11,6 +11,7 @@ async function submitSignIn() {
   await fillField('E-mail', 'worker@example.test');
   await fillField('Password', 'password');
   await press('Sign in');
+  await waitForTabTransition();
 }
 
 test('signing in stores the token on the device', async () => {

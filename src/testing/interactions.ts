@@ -18,7 +18,7 @@ export async function press(
 }
 
 /** The tab navigator sets its state after one animation frame and a further timeout of 32 ms. */
-async function waitForTabTransition(): Promise<void> {
+export async function waitForTabTransition(): Promise<void> {
   await act(async () => {
     for (const delayMs of [16, 32]) await new Promise((resolve) => setTimeout(resolve, delayMs));
   });

@@ -48,3 +48,9 @@ jest.mock('react-native-toast-message/lib/src/utils/animationConfig', () => ({
   ...jest.requireActual('react-native-toast-message/lib/src/utils/animationConfig'),
   resolveAnimationConfig: () => ({ type: 'timing', duration: 0 }),
 }));
+
+// Each iOS sheet mounts the development log overlay, which subscribes in a timer outside act().
+jest.mock('react-native/Libraries/LogBox/LogBoxNotificationContainer', () => ({
+  __esModule: true,
+  default: () => null,
+}));
