@@ -1,9 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
-/** Lets validation, storage and mocked requests finish inside act(). */
+const FLUSH_ROUND_COUNT = 3;
+
+/**
+ * Lets validation, storage and mocked requests finish inside act(). Each round renders what the
+ * last one changed, and a query reports its result only in the timer after its request.
+ */
 export async function flushUpdates(): Promise<void> {
-  await act(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
+  for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
+    await act(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
+  }
 }
 
 /** Presses the topmost control with this role and name, once it appears. */
@@ -32,6 +39,5 @@ export async function fillField(label: string, text: string): Promise<void> {
 export async function changeAppState(state: AppStateStatus): Promise<void> {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
   act(() => calls.forEach(([event, listener]) => event === 'change' && listener(state)));
-  await flushUpdates();
   await flushUpdates();
 }

@@ -1,20 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure, render, screen } from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
 import type { StaffProfile } from '../services/api';
 import type { DeviceServices } from '../services/device';
 import { createFakeDevice } from './fakeDevice';
-import { waitForTabTransition } from './interactions';
+import { flushUpdates, waitForTabTransition } from './interactions';
 import { API_URL } from './mockApi';
 import { storeSession } from './mockBackend';
 
 // A file's first render transpiles lazily loaded modules, which can outlast the default of 1 s.
 configure({ asyncUtilTimeout: 15_000 });
-
-// Query updates are delivered by a timer, which can fire between a test's steps.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 /** Starts the whole app on an empty phone, signed in as `profile` unless it is null. */
 export async function renderApp(
@@ -27,6 +23,7 @@ export async function renderApp(
   await (profile
     ? screen.findByRole('button', { name: 'Account' })
     : screen.findByLabelText('E-mail'));
+  await flushUpdates();
   await waitForTabTransition();
   return device;
 }

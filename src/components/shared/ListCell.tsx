@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 /**
  * FlashList's cell container. FlashList throws when a layout event names an index that the data no
- * longer has (Shopify/flash-list issue 2291), so a late event goes to the current handler, if any.
+ * longer has, so a late event goes to the current handler, if any.
  */
 export function ListCell({ onLayout, ref, style, children }: ComponentPropsWithRef<typeof View>) {
   const currentHandler = useRef(onLayout);
