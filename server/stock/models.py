@@ -129,8 +129,8 @@ class StockMovement(OccurredRecord):
             models.Index(fields=["item", "occurred_at"], name="movement_item_time"),
             models.Index(
                 fields=["outlet", "local_date"],
-                include=["staff", "quantity_delta"],
-                condition=Q(type=MovementType.CORRECTION, is_late_offset=False),
+                include=["staff", "item", "occurred_at", "quantity_delta"],
+                condition=Q(type=MovementType.CORRECTION),
                 name="correction_outlet_date",
             ),
         ]

@@ -34,21 +34,31 @@ def list_staff_rows(scope: Scope, dates: DateRange) -> list[dict[str, Any]]:
             "staff",
             {"adjustment_count": Count("*"), "points_adjusted": Sum("points")},
         ),
-        (
-            # The offset of a late movement is written by the server, not counted by a person.
-            list_movements(scope, dates).filter(type=MovementType.CORRECTION, is_late_offset=False),
-            "staff",
-            {"correction_count": Count("*"), "correction_quantity": Sum("quantity_delta")},
-        ),
     ]
     zeros = {name: 0 for _, _, measures in sources for name in measures}
+    zeros |= {"correction_count": 0, "correction_quantity": 0}
     figures_by_staff: dict[UUID, Figures] = defaultdict(zeros.copy)
     for records, staff_field, measures in sources:
         for staff_id, figures in aggregate_by(records, staff_field, measures).items():
             figures_by_staff[staff_id].update(figures)
+    for staff_id, difference in _list_count_differences(scope, dates):
+        figures_by_staff[staff_id]["correction_count"] += 1
+        figures_by_staff[staff_id]["correction_quantity"] += difference
 
     members = Staff.objects.filter(id__in=figures_by_staff).order_by(Lower("display_name"), "id")
     return [
         {"staff_id": staff_id, "name": name, **figures_by_staff[staff_id]}
         for staff_id, name in members.values_list("id", "display_name")
     ]
+
+
+def _list_count_differences(scope: Scope, dates: DateRange) -> list[tuple[UUID, int]]:
+    """Return the author and difference of each count that, net of late movements, has one."""
+    return list(
+        list_movements(scope, dates)
+        .filter(type=MovementType.CORRECTION)
+        .values("staff", "item", "occurred_at")
+        .annotate(difference=Sum("quantity_delta"))
+        .exclude(difference=0)
+        .values_list("staff", "difference")
+    )

@@ -125,9 +125,29 @@ def test_worker_gets_neither_points_outstanding_nor_staff_rows(worker):
     assert get_values(insights, "pointsOutstanding", "staff") == (None, None)
 
 
-def test_offset_of_a_late_movement_is_no_staff_correction(bangsar, reader):
+def test_count_that_a_late_sale_explains_is_no_staff_correction(bangsar, reader):
     item = bangsar.add_item("Lager", 10)
-    bangsar.record_count(item, 10, at="2027-01-15 15:00")
+    bangsar.record_count(item, 8, at="2027-01-15 15:00")
     bangsar.record_stock_out(item, 2, at="2027-01-15 16:00", occurredAt="2027-01-15T14:00+08:00")
 
     assert reader.get_insights()["staff"] == []
+
+
+def test_difference_left_by_a_late_sale_belongs_to_the_count_author(outlet, bangsar, reader):
+    farid = Recorder(WorkerFactory(outlet=outlet, display_name="Farid"), outlet)
+    item = bangsar.add_item("Lager", 10)
+    farid.record_count(item, 5, at="2027-01-15 15:00")
+    bangsar.record_stock_out(item, 2, at="2027-01-15 16:00", occurredAt="2027-01-15T14:00+08:00")
+
+    rows = reader.get_insights()["staff"]
+
+    assert list_values(rows, "name", "correctionCount", "correctionQuantity") == [("Farid", 1, -3)]
+
+
+def test_equal_differences_of_two_counts_are_two_corrections(bangsar, reader):
+    bangsar.record_count(bangsar.add_item("Lager", 10), 9)
+    bangsar.record_count(bangsar.add_item("Stout", 10), 9)
+
+    rows = reader.get_insights()["staff"]
+
+    assert list_values(rows, "correctionCount", "correctionQuantity") == [(2, -2)]

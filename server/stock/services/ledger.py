@@ -15,7 +15,7 @@ from accounts.models import Staff
 from core.errors import ConflictError, ErrorCode
 from core.limits import MAX_ITEM_QUANTITY
 from outlets.selectors import require_active_outlet
-from stock.models import Item, MovementReason, MovementType, StockMovement
+from stock.models import Item, MovementReason, MovementType, StockCount, StockMovement
 
 
 def lock_item(item_id: UUID) -> Item:
@@ -38,17 +38,18 @@ def require_writable_item(item: Item, *, occurred_at: datetime) -> None:
 
 def append_movement(item: Item, movement: StockMovement) -> StockMovement:
     """Save the unsaved `movement` in the ledger of `item`, and update the item's quantity."""
-    count_time = _find_covering_count_time(item, movement.occurred_at)
-    if count_time is None:
+    count = _find_covering_count(item, movement.occurred_at)
+    if count is None:
         _check_resulting_quantity(item, movement)
         rows = [movement]
     else:
+        # The offset revises that count's difference, so it has the count's author and time.
         offset = StockMovement(
             type=MovementType.CORRECTION,
             reason=MovementReason.COUNT,
             quantity_delta=-movement.quantity_delta,
-            staff=movement.staff,
-            occurred_at=count_time,
+            staff_id=count.staff_id,
+            occurred_at=count.occurred_at,
             is_late_offset=True,
         )
         # The positive row goes first, so that no resulting quantity is negative.
@@ -100,12 +101,11 @@ def _select_for_update() -> QuerySet[Item]:
     return Item.objects.select_related("outlet").select_for_update(no_key=True, of=("self",))
 
 
-def _find_covering_count_time(item: Item, occurred_at: datetime) -> datetime | None:
-    """Return the time of the earliest count at or after `occurred_at`."""
+def _find_covering_count(item: Item, occurred_at: datetime) -> StockCount | None:
+    """Return the earliest count at or after `occurred_at`."""
     if not is_counted_since(item, occurred_at):
         return None
-    counts = item.counts.filter(occurred_at__gte=occurred_at).order_by("occurred_at")
-    return counts.values_list("occurred_at", flat=True).first()
+    return item.counts.filter(occurred_at__gte=occurred_at).order_by("occurred_at").first()
 
 
 def _check_resulting_quantity(item: Item, movement: StockMovement) -> None:
