@@ -41,7 +41,7 @@ test('a stock-in typed in cartons is stored in units', async ({ page, shop }) =>
   await getField(page, 'Loose cans').fill('3');
   await getButton(page, 'Add 51 cans').click();
 
-  await expect(getButton(page, /^In 51 · Delivery .* Result 61/)).toBeVisible();
+  await expect(getButton(page, /^In 51, result 61 · Delivery/)).toBeVisible();
 });
 
 test('a refused stock-out offers a count, which logs the difference', async ({ page, shop }) => {

@@ -28,7 +28,7 @@ test('acceptance check 2: a stock-out to the threshold shows the badge, banner a
   await submitMovement(page, 'Stock Out', 6);
 
   await expect(getItemQuantity(page, '4 cans')).toBeVisible();
-  await expect(getButton(page, /^Out 6 · Sale .* Result 4/)).toBeVisible();
+  await expect(getButton(page, /^Out 6, result 4 · Sale/)).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getItemRow(page)).toHaveAccessibleName('Tiger Beer 320ml Beer Low 4 cans');
   await expect(getButton(page, '1 item is running low')).toBeVisible();

@@ -39,7 +39,7 @@ test('a worker moves stock', async ({ page, context, capture }) => {
   await capture('stock-out');
   await getButton(page, 'Take out 1 can').click();
 
-  await getButton(page, /^Out 1 /)
+  await getButton(page, /^Out 1,/)
     .first()
     .click();
   await capture('stock-reverse');

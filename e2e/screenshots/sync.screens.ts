@@ -58,6 +58,30 @@ test('empty, failed and waiting', async ({ page, arrange, capture }) => {
   await capture('sync-failed-and-waiting');
 });
 
+test('a waiting write', async ({ page, context, arrange, capture }) => {
+  await openCounterOffline(page, arrange);
+  await moveStock(page, LONG_NAME, 'Stock Out', 8);
+  await getItemRow(page, LONG_NAME).click();
+  await waitForToast(page);
+  await capture('sync-waiting-history');
+
+  await getButton(page, /^Out 8/).click();
+  await capture('sync-waiting-sheet');
+
+  await getButton(page, 'Discard').click();
+  await capture('sync-waiting-discard');
+  await getDialogButton(page, 'Keep').click();
+
+  await getButton(page, 'Edit').click();
+  await capture('sync-waiting-edit');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, /^Out 8/).click();
+  await context.setOffline(false);
+  await expect(page.getByText(/has just been sent/)).toBeVisible();
+  await capture('sync-waiting-sent');
+});
+
 test('a write that is too old', async ({ page, arrange, capture }) => {
   await openCounterOffline(page, arrange);
   await moveStock(page, TIGER, 'Stock Out', 5);

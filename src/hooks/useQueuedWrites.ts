@@ -44,7 +44,12 @@ export function useUnreadableWriteCount(): number {
   return useWriteQueueStore((state) => state.unreadableKeys.length);
 }
 
-/** The write that a form was opened to correct. It keeps its value after leaving the queue. */
+/** Undefined once the write has left the queue. */
+export function useQueuedWrite(writeId: string): QueuedWrite | undefined {
+  return useWriteQueueStore((state) => state.writes.find((write) => write.id === writeId));
+}
+
+/** The write that a form was opened to edit. It keeps its value after leaving the queue. */
 export function useInitialWrite(writeId: string | undefined): QueuedWrite | undefined {
   const [write] = useState(() => findWrite(writeId));
   return write;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing, type ColorName } from '../../theme';
 import { Text } from './Text';
@@ -15,6 +15,8 @@ interface Props {
   trailing?: ReactNode;
   /** Strikes the title through, for a voided or reversed record. */
   isStruck?: boolean;
+  /** Replaces the row's texts for a screen reader. */
+  accessibilityLabel?: string;
   onPress?: () => void;
 }
 
@@ -25,6 +27,7 @@ export function Row({
   leading,
   trailing,
   isStruck = false,
+  accessibilityLabel,
   onPress,
 }: Props) {
   const content = (
@@ -50,12 +53,15 @@ export function Row({
     </>
   );
 
+  const groupProps: ViewProps = accessibilityLabel ? { accessible: true, role: 'group' } : {};
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View {...groupProps} aria-label={accessibilityLabel} style={styles.row}>
+      {content}
+    </View>
   );
 }
 

@@ -96,6 +96,7 @@ export const stock = {
     reversalOfIn: 'Reversal of in {{quantity, number}}',
     reversalOfOut: 'Reversal of out {{quantity, number}}',
     lateOffset: 'Already included in a count',
+    summary: '{{action}}, result {{quantity, number}}',
     transferFrom: 'From {{outlet}}',
     transferTo: 'To {{outlet}}',
     result: 'Result {{quantity, number}}',

@@ -11,6 +11,8 @@ export const sync = {
     title: 'Waiting to send',
     offlineHint: 'Saved on this phone. They send in order when you are back online.',
     onlineHint: 'Saved on this phone. Sending in order.',
+    editHint: 'This change is waiting to be sent. An edit keeps its original time.',
+    sent: 'This change has just been sent. If it is wrong, correct it in the history.',
     stuck: 'The server keeps having a problem with this change, and later changes wait for it.',
     moveToFailed: 'Move to Failed sync',
   },
@@ -38,6 +40,7 @@ export const sync = {
     withDependents_other:
       '“{{title}}” will not be sent, and neither will the {{count, number}} later changes that wait for it. This cannot be undone.',
     mayBeSaved: 'It may have reached the server. Check the history before you enter it again.',
+    alreadySent: 'It was already sent, so it was not discarded. Correct it in the history.',
     keep: 'Keep',
     done: 'Discarded',
   },

@@ -85,6 +85,7 @@ export const stock: Translation['stock'] = {
     reversalOfIn: 'Tarik balik masuk {{quantity, number}}',
     reversalOfOut: 'Tarik balik keluar {{quantity, number}}',
     lateOffset: 'Sudah termasuk dalam kiraan',
+    summary: '{{action}}, baki {{quantity, number}}',
     transferFrom: 'Dari {{outlet}}',
     transferTo: 'Ke {{outlet}}',
     result: 'Baki {{quantity, number}}',

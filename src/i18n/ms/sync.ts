@@ -13,6 +13,8 @@ export const sync: Translation['sync'] = {
     title: 'Menunggu dihantar',
     offlineHint: 'Disimpan dalam telefon. Dihantar ikut turutan apabila ada internet.',
     onlineHint: 'Disimpan dalam telefon. Sedang dihantar ikut turutan.',
+    editHint: 'Perubahan ini menunggu dihantar. Suntingan mengekalkan masa asalnya.',
+    sent: 'Perubahan ini baru sahaja dihantar. Jika salah, betulkannya dalam sejarah.',
     stuck:
       'Pelayan masih bermasalah dengan perubahan ini, dan perubahan selepasnya terpaksa menunggu.',
     moveToFailed: 'Alih ke Gagal segerak',
@@ -38,6 +40,7 @@ export const sync: Translation['sync'] = {
     withDependents:
       '“{{title}}” tidak akan dihantar, begitu juga {{count, number}} perubahan yang menunggunya. Ini tidak boleh dipulihkan.',
     mayBeSaved: 'Ia mungkin sudah sampai ke pelayan. Semak sejarah sebelum mengisinya semula.',
+    alreadySent: 'Ia sudah dihantar, jadi tidak dibuang. Betulkannya dalam sejarah.',
     keep: 'Kekalkan',
     done: 'Dibuang',
   },

@@ -83,6 +83,7 @@ export const stock: Translation['stock'] = {
     reversalOfIn: '撤销入库 {{quantity, number}}',
     reversalOfOut: '撤销出库 {{quantity, number}}',
     lateOffset: '已包含在盘点中',
+    summary: '{{action}}，结存 {{quantity, number}}',
     transferFrom: '来自 {{outlet}}',
     transferTo: '发往 {{outlet}}',
     result: '结存 {{quantity, number}}',

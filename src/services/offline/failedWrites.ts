@@ -49,12 +49,6 @@ export function dropCorrection(write: QueuedWrite): Promise<void> {
   });
 }
 
-export function discardWrite(write: QueuedWrite): Promise<void> {
-  return changeWrite(write, (current) =>
-    deleteWrites([current, ...findDependents(current, getWrites())]),
-  );
-}
-
 /**
  * Sends the dependents of a creation to the item `existingId` instead. `openingMovement` takes the
  * creation's key, time and position; without one, the creation is dropped.

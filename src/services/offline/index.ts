@@ -1,8 +1,8 @@
 export { readEntries } from './boundedStorage';
 export { getCurrentTime, stampOccurrence } from './clock';
+export { discardWrite, type DiscardOutcome } from './discardWrite';
 export {
   abandonWrite,
-  discardWrite,
   discardWrites,
   dropCorrection,
   MAX_SERVER_ERROR_COUNT,
@@ -22,5 +22,5 @@ export { deleteUnreadableWrites, findWrite, resolveRecordId } from './queueStora
 export { isRejection } from './sendWrite';
 export { submitWrite, submitWrites } from './submitWrite';
 export { getUnacknowledgedRecordIds, keepUnacknowledgedRows } from './unacknowledged';
-export { findDependents, isWaiting } from './writes';
+export { findDependents, isCreation, isWaiting, mayBeApplied } from './writes';
 export type { QueuedWrite, ResponseHandlers, WriteKind, WriteRequest } from './writes';

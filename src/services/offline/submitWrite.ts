@@ -32,19 +32,22 @@ export interface SubmitResult {
  * Stores a form's write for the sender, and waits briefly for the answer when online.
  * Throws an `ApiError` when the write could not be stored or was rejected in that time.
  *
- * `failedWriteId` names a write in Failed sync that this one corrects. The correction keeps that
+ * `editedWriteId` names a waiting or failed write that this one replaces. The edit keeps that
  * write's key, time and position, so that the two can never both be applied.
- * With `isRedated` it takes the current time instead.
+ * With `isRedated` it takes the current time instead. If that write has been acknowledged since,
+ * nothing is stored and the error's code is `idempotency_key_reused`.
  */
 export async function submitWrite(
   request: WriteRequest,
-  failedWriteId?: string,
+  editedWriteId?: string,
   { isRedated = false } = {},
 ): Promise<SubmitResult> {
-  const storeTask = () => storeRequest(request, failedWriteId, isRedated);
-  // Only a correction changes stored writes, so no new write waits for a request in flight.
-  const { write, answered } = await (failedWriteId
-    ? lockRecords([request.recordId], storeTask)
+  const storeTask = () => storeRequest(request, editedWriteId, isRedated);
+  // The sender locks the stored `recordId`, which may be an alias of the request's.
+  const lockedRecordId = findWrite(editedWriteId)?.recordId ?? request.recordId;
+  // Only an edit changes stored writes, so no new write waits for a request in flight.
+  const { write, answered } = await (editedWriteId
+    ? lockRecords([lockedRecordId], storeTask)
     : storeTask());
 
   const answer = await answered;
@@ -65,21 +68,24 @@ export async function submitWrites(
 
 async function storeRequest(
   request: WriteRequest,
-  failedWriteId: string | undefined,
+  editedWriteId: string | undefined,
   isRedated: boolean,
 ): Promise<{ write: QueuedWrite; answered: Promise<Answer> }> {
-  const failedWrite = findWrite(failedWriteId);
-  // The key is kept even when the failed write has left the queue, as it may have been applied.
+  const editedWrite = findWrite(editedWriteId);
+  if (editedWriteId && !editedWrite) throw new ApiError('idempotency_key_reused');
+
   const write = buildWrite(request, {
-    id: failedWriteId,
-    sequence: failedWrite?.sequence,
-    occurredAt: isRedated ? undefined : failedWrite?.occurredAt,
+    id: editedWriteId,
+    sequence: editedWrite?.sequence,
+    occurredAt: isRedated ? undefined : editedWrite?.occurredAt,
+    wasSent: editedWrite?.wasSent,
   });
-  const dependents = failedWrite ? findDependents(failedWrite, getWrites()) : [];
-  await storeWrites([write, ...dependents.map(clearFailure)]);
+  const dependents = editedWrite ? findDependents(editedWrite, getWrites()) : [];
+  const { recordLabel } = request;
+  await storeWrites([write, ...dependents.map((other) => clearFailure({ ...other, recordLabel }))]);
 
   const rollBack = () =>
-    failedWrite ? saveWrites([failedWrite, ...dependents]) : deleteWrites([write]);
+    editedWrite ? saveWrites([editedWrite, ...dependents]) : deleteWrites([write]);
   // An answer takes a round trip, so it cannot arrive between the store and this call.
   const answered = getIsOnline()
     ? waitForAnswer(write.id, rollBack)
@@ -89,7 +95,7 @@ async function storeRequest(
 
 function buildWrite(
   request: WriteRequest,
-  identity: { id?: string; occurredAt?: string; sequence?: number },
+  identity: Partial<Pick<QueuedWrite, 'id' | 'occurredAt' | 'sequence' | 'wasSent'>>,
 ): QueuedWrite {
   const session = getSession();
   if (!session) throw new ApiError('not_authenticated');
@@ -101,7 +107,7 @@ function buildWrite(
     occurredAt: identity.occurredAt ?? stampOccurrence(),
     ownerId: session.profile.id,
     authorName: session.profile.displayName,
-    wasSent: false,
+    wasSent: identity.wasSent ?? false,
     serverErrorCount: 0,
     failure: null,
   };

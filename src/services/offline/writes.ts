@@ -82,6 +82,11 @@ export function isWaiting(write: QueuedWrite, ownerId: string | undefined): bool
   return write.ownerId === ownerId && write.failure === null;
 }
 
+/** Whether an attempt ended without a verdict. The server can fail after it has applied a write. */
+export function mayBeApplied({ wasSent, failure }: QueuedWrite): boolean {
+  return failure ? failure.code === 'server_error' : wasSent;
+}
+
 /** The writes that cannot succeed unless `write` has created its record. */
 export function findDependents(write: QueuedWrite, writes: QueuedWrite[]): QueuedWrite[] {
   if (!isCreation(write)) return [];

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +27,7 @@ type HistoryRecord = Visit | PointsEntry;
 /** The body of the customer's screen: their statistics above their visits or points ledger. */
 export function CustomerHistory({ view, notice }: { view: CustomerView; notice?: string }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const isOnline = useIsOnline();
   const isAdmin = useIsAdmin();
@@ -54,7 +56,9 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
   }
 
   function renderRecord(record: HistoryRecord): ReactElement {
-    const rowProps = { isPending: pendingIds.has(record.id), onPress: getOpener(record) };
+    const isPending = pendingIds.has(record.id);
+    const openWrite = () => navigation.navigate('WaitingWrite', { writeId: record.id });
+    const rowProps = { isPending, onPress: isPending ? openWrite : getOpener(record) };
     return 'visitedAt' in record ? (
       <VisitRow {...rowProps} visit={record} />
     ) : (

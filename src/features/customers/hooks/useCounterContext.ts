@@ -12,7 +12,7 @@ import { useCustomer } from './useCustomer';
 
 export type CounterParams = {
   customerId: string;
-  failedWriteId?: string;
+  editedWriteId?: string;
 };
 
 type CounterRequest =
@@ -25,23 +25,26 @@ interface CounterContext {
   balance: number | undefined;
   /** Empty under "All outlets", where the form asks for one. */
   outletId: string;
-  failedWrite: QueuedWrite | undefined;
+  editedWrite: QueuedWrite | undefined;
   /** `debitPoints` is what the write takes from the balance. Offline, the balance must cover it. */
   submit: (request: CounterRequest, debitPoints?: number) => Promise<{ isPending: boolean }>;
 }
 
 /** What the forms for a visit, a redemption and an adjustment share. */
-export function useCounterContext({ customerId, failedWriteId }: CounterParams): CounterContext {
+export function useCounterContext({ customerId, editedWriteId }: CounterParams): CounterContext {
   const { t } = useTranslation();
-  const { customer } = useCustomer(customerId);
-  const failedWrite = useInitialWrite(failedWriteId);
+  const editedWrite = useInitialWrite(editedWriteId);
+  const waitingWrite = editedWrite?.failure ? undefined : editedWrite;
+  const { customer } = useCustomer(customerId, waitingWrite?.sequence);
+  // Read once, because the cached balance includes `waitingWrite` as soon as it is acknowledged.
+  const [balanceBeforeWrite] = useState(waitingWrite && customer?.pointsBalance);
   const { outlet } = useOutletScope();
   const getOutletName = useOutletNames();
-  const outletId = failedWrite?.outletId ?? outlet?.id ?? '';
-  const name = customer ? getCustomerDisplayName(customer) : (failedWrite?.recordLabel ?? '');
+  const outletId = editedWrite?.outletId ?? outlet?.id ?? '';
+  const name = customer ? getCustomerDisplayName(customer) : (editedWrite?.recordLabel ?? '');
   // A queued write counts in the customer's balance at once, and the preview must not add it again.
   const [balanceAtSubmit, setBalanceAtSubmit] = useState<number>();
-  const balance = balanceAtSubmit ?? customer?.pointsBalance;
+  const balance = balanceBeforeWrite ?? balanceAtSubmit ?? customer?.pointsBalance;
 
   async function queueWrite(request: CounterRequest, debitPoints: number) {
     if (!getIsOnline() && balance !== undefined && debitPoints > balance) {
@@ -50,7 +53,7 @@ export function useCounterContext({ customerId, failedWriteId }: CounterParams):
     setBalanceAtSubmit(balance);
     return submitWrite(
       { ...request, recordId: customerId, recordLabel: name, outletId: request.body.outletId },
-      failedWriteId,
+      editedWriteId,
     );
   }
 
@@ -60,7 +63,7 @@ export function useCounterContext({ customerId, failedWriteId }: CounterParams):
       : name,
     balance,
     outletId,
-    failedWrite,
+    editedWrite,
     submit: (request, debitPoints = 0) =>
       queueWrite(request, debitPoints).catch((error: unknown) => {
         setBalanceAtSubmit(undefined);

@@ -30,8 +30,11 @@ export interface CustomerView {
   detailQuery: UseQueryResult<CustomerDetail>;
 }
 
-/** One customer as the screens show them: the last known values with the waiting writes applied. */
-export function useCustomer(routeCustomerId: string): CustomerView {
+/**
+ * One customer as the screens show them: the last known values with the waiting writes applied.
+ * With `beforeSequence`, only the writes before that position in the queue are applied.
+ */
+export function useCustomer(routeCustomerId: string, beforeSequence = Infinity): CustomerView {
   const customerId = useResolvedRecordId(routeCustomerId);
   const writes = useWritesByCustomerId().get(customerId) ?? [];
   const pointsPerRinggit = usePointsRate();
@@ -42,7 +45,8 @@ export function useCustomer(routeCustomerId: string): CustomerView {
   const detailQuery = useCustomerDetail(customerId, canFetch);
 
   const known = directoryCustomer ?? detailQuery.data ?? registration;
-  const pending = known && applyPendingWrites(known, writes, pointsPerRinggit);
+  const appliedWrites = writes.filter((write) => write.sequence < beforeSequence);
+  const pending = known && applyPendingWrites(known, appliedWrites, pointsPerRinggit);
   const pendingVisits = pending?.visits ?? [];
   const knownStatistics: VisitStatistics | undefined = isOnServer ? detailQuery.data : NO_VISITS;
   return {

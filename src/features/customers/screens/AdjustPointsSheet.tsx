@@ -33,14 +33,14 @@ function readSignedPoints({ direction, points }: Values): number {
 export function AdjustPointsSheet({ route }: StaticScreenProps<CounterParams>) {
   const { t } = useTranslation();
   const counter = useCounterContext(route.params);
-  const failedBody =
-    counter.failedWrite?.kind === 'createPointsEntry' ? counter.failedWrite.body : undefined;
+  const editedBody =
+    counter.editedWrite?.kind === 'createPointsEntry' ? counter.editedWrite.body : undefined;
 
   const form = useForm<Values>({
     initialValues: {
-      direction: failedBody && failedBody.points < 0 ? 'remove' : 'add',
-      points: failedBody ? String(Math.abs(failedBody.points)) : '',
-      reason: failedBody?.reason ?? '',
+      direction: editedBody && editedBody.points < 0 ? 'remove' : 'add',
+      points: editedBody ? String(Math.abs(editedBody.points)) : '',
+      reason: editedBody?.reason ?? '',
       outletId: counter.outletId,
     },
     schema,

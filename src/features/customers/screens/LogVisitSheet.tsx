@@ -18,11 +18,11 @@ export function LogVisitSheet({ route }: StaticScreenProps<CounterParams>) {
   const { t } = useTranslation();
   const counter = useCounterContext(route.params);
   const pointsPerRinggit = usePointsRate();
-  const { failedWrite } = counter;
+  const { editedWrite } = counter;
 
   const form = useForm({
     initialValues: {
-      amount: failedWrite?.kind === 'logVisit' ? formatAmount(failedWrite.body.spendSen) : '',
+      amount: editedWrite?.kind === 'logVisit' ? formatAmount(editedWrite.body.spendSen) : '',
       outletId: counter.outletId,
     },
     schema,

@@ -15,11 +15,11 @@ const schema = object({ points: pointsRule, outletId: outletRule });
 export function RedeemPointsSheet({ route }: StaticScreenProps<CounterParams>) {
   const { t } = useTranslation();
   const counter = useCounterContext(route.params);
-  const { failedWrite, balance } = counter;
+  const { editedWrite, balance } = counter;
 
   const form = useForm({
     initialValues: {
-      points: failedWrite?.kind === 'createPointsEntry' ? String(failedWrite.body.points) : '',
+      points: editedWrite?.kind === 'createPointsEntry' ? String(editedWrite.body.points) : '',
       outletId: counter.outletId,
     },
     schema,

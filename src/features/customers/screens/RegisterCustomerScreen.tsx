@@ -22,18 +22,18 @@ import { throwAsFieldError } from '../utils/serverErrors';
 const schema = buildCustomerSchema().concat(object({ outletId: outletRule }));
 
 /** `phone` and `name` are the text of a search that found nobody. */
-type Props = StaticScreenProps<{ phone?: string; name?: string; failedWriteId?: string }>;
+type Props = StaticScreenProps<{ phone?: string; name?: string; editedWriteId?: string }>;
 
 export function RegisterCustomerScreen({ route }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { failedWriteId, ...searchedValues } = route.params;
-  const failedWrite = useInitialWrite(failedWriteId);
-  const failedBody = failedWrite?.kind === 'registerCustomer' ? failedWrite.body : undefined;
+  const { editedWriteId, ...searchedValues } = route.params;
+  const editedWrite = useInitialWrite(editedWriteId);
+  const editedBody = editedWrite?.kind === 'registerCustomer' ? editedWrite.body : undefined;
   const { outlet } = useOutletScope();
   const getOutletName = useOutletNames();
   const writesByCustomerId = useWritesByCustomerId();
-  const initialOutletId = failedBody?.outletId ?? outlet?.id ?? '';
+  const initialOutletId = editedBody?.outletId ?? outlet?.id ?? '';
   const hasSearchedPhone = normalizePhone(searchedValues.phone ?? '') !== null;
 
   /** Online, the server decides: the directory's customer may have been deleted since. */
@@ -50,7 +50,7 @@ export function RegisterCustomerScreen({ route }: Props) {
 
   const form = useForm({
     initialValues: {
-      ...toCustomerValues(failedBody ?? { phone: '' }),
+      ...toCustomerValues(editedBody ?? { phone: '' }),
       ...searchedValues,
       outletId: initialOutletId,
     },
@@ -58,16 +58,16 @@ export function RegisterCustomerScreen({ route }: Props) {
     async onSubmit({ outletId, ...values }) {
       const { birthday, ...fields } = readCustomerValues(values);
       if (!birthday) throw new Error('The schema accepted a registration without a birthday');
-      // A failed write is always sent again, since other writes may depend on it.
-      const knownId = failedWrite ? undefined : findKnownId(fields.phone);
+      // An edited write is always sent, since other writes may depend on it.
+      const knownId = editedWrite ? undefined : findKnownId(fields.phone);
       if (knownId) return buildSuccess(knownId, t('customers.register.alreadyRegistered'));
 
-      const recordId = failedWrite?.recordId ?? randomUUID();
+      const recordId = editedWrite?.recordId ?? randomUUID();
       const name = getCustomerDisplayName(fields);
       const body = { ...fields, birthday, outletId };
       const result = await submitWrite(
         { kind: 'registerCustomer', recordId, recordLabel: name, outletId, body },
-        failedWriteId,
+        editedWriteId,
       ).catch(throwAsFieldError);
       const isNew = result.recordId === recordId;
       const message = isNew

@@ -39,9 +39,9 @@ export function openCustomerWriteEditor(
   navigation: Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>,
   write: CustomerWrite,
 ): void {
-  const params = { customerId: write.recordId, failedWriteId: write.id };
+  const params = { customerId: write.recordId, editedWriteId: write.id };
   if (write.kind === 'registerCustomer') {
-    navigation.navigate('RegisterCustomer', { failedWriteId: write.id });
+    navigation.navigate('RegisterCustomer', { editedWriteId: write.id });
   } else if (write.kind === 'logVisit') {
     navigation.navigate('LogVisit', params);
   } else {

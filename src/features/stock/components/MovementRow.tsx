@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { spacing } from '../../../theme';
 import { formatSignedInteger } from '../../../utils/numbers';
 import {
   formatMovementDetails,
+  formatMovementLabel,
   formatMovementNote,
   formatMovementTitle,
   MOVEMENT_APPEARANCES,
@@ -24,6 +26,8 @@ const REVERSAL_APPEARANCE = { icon: 'undo-variant', tone: 'neutral' } as const;
 
 export function MovementRow({ entry, onReverse }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openWrite = () => navigation.navigate('WaitingWrite', { writeId: entry.id });
   const appearance = entry.reversalOfId ? REVERSAL_APPEARANCE : MOVEMENT_APPEARANCES[entry.type];
   const tone = entry.reversed ? 'neutral' : appearance.tone;
   return (
@@ -31,11 +35,13 @@ export function MovementRow({ entry, onReverse }: Props) {
       title={formatMovementTitle(entry)}
       subtitle={formatMovementDetails(entry)}
       note={formatMovementNote(entry)}
+      accessibilityLabel={formatMovementLabel(entry)}
       isStruck={entry.reversed}
       leading={
         <View>
           <IconTile content={{ icon: appearance.icon }} tone={tone} shape="circle" size={36} />
           {onReverse && <ActionHint icon="undo-variant" size={12} inset={-spacing.xs} />}
+          {entry.isPending && <ActionHint icon="pencil" size={12} inset={-spacing.xs} />}
         </View>
       }
       trailing={
@@ -49,7 +55,7 @@ export function MovementRow({ entry, onReverse }: Props) {
           {entry.reversed && <Badge label={t('stock.badges.reversed')} tone="neutral" />}
         </View>
       }
-      onPress={onReverse}
+      onPress={entry.isPending ? openWrite : onReverse}
     />
   );
 }

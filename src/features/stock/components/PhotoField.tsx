@@ -12,12 +12,12 @@ import { PhotoButtons } from './PhotoButtons';
 interface Props {
   form: Form<AddItemValues>;
   matchingProduct?: Product;
-  failedWriteId?: string;
+  editedWriteId?: string;
 }
 
 const PREVIEW_SIZE = 72;
 
-export function PhotoField({ form, matchingProduct, failedWriteId }: Props) {
+export function PhotoField({ form, matchingProduct, editedWriteId }: Props) {
   const { t } = useTranslation();
   const { values } = form;
   const setFileName = (fileName: string | null) => form.setValue('photoFileName', fileName);
@@ -35,7 +35,7 @@ export function PhotoField({ form, matchingProduct, failedWriteId }: Props) {
     }
     if (!values.photoFileName) {
       return (
-        <PhotoButtons target={{ kind: 'newItem', values, failedWriteId }} onPicked={setFileName} />
+        <PhotoButtons target={{ kind: 'newItem', values, editedWriteId }} onPicked={setFileName} />
       );
     }
     return (

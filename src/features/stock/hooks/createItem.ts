@@ -15,22 +15,22 @@ export interface ItemCreation {
   status: 'created' | 'pending' | 'duplicate';
 }
 
-/** Queues one item, unless its outlet already has the product. `failedWrite` is the write to correct. */
+/** Queues one item, unless its outlet already has the product. `editedWrite` is the write to replace. */
 export async function createItem(
   body: ItemCreateRequest,
-  failedWrite?: QueuedWrite,
+  editedWrite?: QueuedWrite,
 ): Promise<ItemCreation> {
   const { outletId } = body;
-  // A failed creation may have dependent writes, which the Sync screen applies to a duplicate.
-  const opensDuplicate = failedWrite === undefined;
+  // An edited creation may have dependent writes, which the Sync screen applies to a duplicate.
+  const opensDuplicate = editedWrite === undefined;
   const duplicateId = opensDuplicate && !getIsOnline() ? findDuplicateId(body) : undefined;
   if (duplicateId) return { itemId: duplicateId, outletId, status: 'duplicate' };
 
-  const recordId = failedWrite?.recordId ?? randomUUID();
+  const recordId = editedWrite?.recordId ?? randomUUID();
   try {
     const { isPending } = await submitWrite(
       { kind: 'createItem', recordId, recordLabel: body.name, outletId, body },
-      failedWrite?.id,
+      editedWrite?.id,
     );
     return { itemId: recordId, outletId, status: isPending ? 'pending' : 'created' };
   } catch (error) {

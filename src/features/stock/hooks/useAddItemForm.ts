@@ -27,7 +27,7 @@ export type AddItemParams = {
   barcode?: string;
   /** Defaults to the outlet in the header. */
   outletId?: string;
-  failedWriteId?: string;
+  editedWriteId?: string;
   /** What was typed before Android destroyed the activity. */
   draft?: AddItemValues;
 };
@@ -39,10 +39,10 @@ export function useAddItemForm(params: AddItemParams) {
   const { outlet } = useOutletScope();
   const { data: settings } = useSettings();
   const { data: products = [] } = useQuery(productCatalogQuery);
-  const failedWrite = useInitialWrite(params.failedWriteId);
+  const editedWrite = useInitialWrite(params.editedWriteId);
 
   const [initialValues] = useState((): AddItemValues => {
-    const body = failedWrite?.kind === 'createItem' ? failedWrite.body : undefined;
+    const body = editedWrite?.kind === 'createItem' ? editedWrite.body : undefined;
     const outletId = body?.outletId ?? params.outletId ?? outlet?.id;
     return {
       ...formatProductValues(body ?? params),
@@ -64,7 +64,7 @@ export function useAddItemForm(params: AddItemParams) {
 
     const creations: ItemCreation[] = [];
     for (const outletId of values.outletIds) {
-      creations.push(await createItem({ ...fields, outletId }, failedWrite));
+      creations.push(await createItem({ ...fields, outletId }, editedWrite));
     }
     const newItems = creations.filter(({ status }) => status !== 'duplicate');
     const [{ itemId, outletId }] = [...newItems, ...creations] as [ItemCreation];

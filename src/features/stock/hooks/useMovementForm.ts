@@ -18,20 +18,25 @@ import { confirmQuantity } from '../utils/confirmQuantity';
 import type { StockItem } from '../utils/items';
 import { calculateResultingQuantity, REASONS_BY_TYPE } from '../utils/movements';
 import { formatQuantity } from '../utils/units';
+import { useQuantityBeforeWrite } from './useQuantityBeforeWrite';
 
 export interface MovementFormOptions {
   item: StockItem;
   type: MovementType;
-  failedWriteId?: string;
+  editedWriteId?: string;
 }
 
 /** The form of a stock-in, a stock-out or a count. */
-export function useMovementForm({ item, type, failedWriteId }: MovementFormOptions) {
+export function useMovementForm({ item, type, editedWriteId }: MovementFormOptions) {
   const { t } = useTranslation();
-  const failedWrite = useInitialWrite(failedWriteId);
-  const failedBody = failedWrite?.kind === 'createMovement' ? failedWrite.body : undefined;
+  const editedWrite = useInitialWrite(editedWriteId);
+  const editedBody = editedWrite?.kind === 'createMovement' ? editedWrite.body : undefined;
   const isCount = type === 'correction';
   const minQuantity = isCount ? 0 : 1;
+  const waitingWrite = editedWrite?.failure ? undefined : editedWrite;
+  const baseQuantity = useQuantityBeforeWrite(item.id, waitingWrite) ?? item.quantity;
+  // A failed count is taken again and dated now. A waiting one keeps its time and value.
+  const isRecount = isCount && !waitingWrite;
   // During a submission `item.quantity` includes the form's own write.
   const [quantityAtSubmit, setQuantityAtSubmit] = useState<number | null>(null);
 
@@ -39,16 +44,16 @@ export function useMovementForm({ item, type, failedWriteId }: MovementFormOptio
     quantity: number,
     fields: Pick<typeof initialValues, 'reason' | 'note'>,
   ) {
-    const resultingQuantity = calculateResultingQuantity(item.quantity, type, quantity);
-    if (!getIsOnline()) requireValidQuantity(resultingQuantity, item.quantity);
+    const resultingQuantity = calculateResultingQuantity(baseQuantity, type, quantity);
+    if (!getIsOnline()) requireValidQuantity(resultingQuantity, baseQuantity);
     const amount = isCount ? { countedQuantity: quantity } : { quantity };
     const body = { type, reason: fields.reason, note: fields.note.trim() || null, ...amount };
     const record = { recordId: item.id, recordLabel: item.name, outletId: item.outletId };
 
-    setQuantityAtSubmit(item.quantity);
+    setQuantityAtSubmit(baseQuantity);
     try {
       const request = { kind: 'createMovement', ...record, body } as const;
-      return await submitWrite(request, failedWriteId, { isRedated: isCount });
+      return await submitWrite(request, editedWriteId, { isRedated: isRecount });
     } catch (error) {
       setQuantityAtSubmit(null);
       throw error;
@@ -56,10 +61,10 @@ export function useMovementForm({ item, type, failedWriteId }: MovementFormOptio
   }
 
   const initialValues = {
-    // A count is dated when it is saved, so confirming a failed one would undo the sales since.
-    quantity: isCount ? '' : String(failedBody?.quantity ?? 1),
-    reason: failedBody?.reason ?? REASONS_BY_TYPE[type][0],
-    note: failedBody?.note ?? '',
+    // Confirming a failed count's value under the current time would undo the sales since.
+    quantity: isRecount ? '' : String(editedBody?.countedQuantity ?? editedBody?.quantity ?? 1),
+    reason: editedBody?.reason ?? REASONS_BY_TYPE[type][0],
+    note: editedBody?.note ?? '',
   };
   const form = useForm({
     initialValues,
@@ -77,10 +82,10 @@ export function useMovementForm({ item, type, failedWriteId }: MovementFormOptio
   });
 
   const failedCount =
-    failedWrite && isCount
-      ? { quantity: failedBody?.countedQuantity ?? 0, occurredAt: failedWrite.occurredAt }
+    editedWrite && isRecount
+      ? { quantity: editedBody?.countedQuantity ?? 0, occurredAt: editedWrite.occurredAt }
       : undefined;
-  return { form, minQuantity, failedCount, currentQuantity: quantityAtSubmit ?? item.quantity };
+  return { form, minQuantity, failedCount, currentQuantity: quantityAtSubmit ?? baseQuantity };
 }
 
 /** The server's checks, for when it cannot be asked. */

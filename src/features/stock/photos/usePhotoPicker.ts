@@ -13,7 +13,7 @@ import type { AddItemValues } from '../utils/itemForm';
 import { enqueuePhoto } from './photoQueue';
 
 export type PhotoTarget =
-  | { kind: 'newItem'; values: AddItemValues; failedWriteId?: string }
+  | { kind: 'newItem'; values: AddItemValues; editedWriteId?: string }
   | { kind: 'item'; request: Omit<PhotoRequest, 'fileName'> };
 
 function getDraftKey(): string {
@@ -92,9 +92,9 @@ export function usePhotoRecovery(): void {
       const fileName = await photos.recoverPendingPhoto().catch(crashReporter.reportError);
 
       if (target.kind === 'newItem') {
-        const { values, failedWriteId } = target;
+        const { values, editedWriteId } = target;
         const draft = { ...values, photoFileName: fileName || values.photoFileName };
-        navigation.navigate('AddItem', { draft, failedWriteId });
+        navigation.navigate('AddItem', { draft, editedWriteId });
       } else if (fileName) {
         await enqueuePhoto(photos, { ...target.request, fileName });
       }

@@ -26,7 +26,7 @@ export function AddItemScreen({ route: { params } }: StaticScreenProps<AddItemPa
   const { form, products, matchingProduct } = useAddItemForm(params);
   const { values } = form;
   const [startsWithoutOutlet] = useState(values.outletIds.length === 0);
-  const canChooseOutlets = isAdmin && outletCount > 1 && !params.failedWriteId;
+  const canChooseOutlets = isAdmin && outletCount > 1 && !params.editedWriteId;
   const outletChecklist = <OutletChecklist {...form.bindField('outletIds')} />;
 
   function selectProduct(product: Product): void {
@@ -70,7 +70,7 @@ export function AddItemScreen({ route: { params } }: StaticScreenProps<AddItemPa
           <PhotoField
             form={form}
             matchingProduct={matchingProduct}
-            failedWriteId={params.failedWriteId}
+            editedWriteId={params.editedWriteId}
           />
           <PackagingFields form={form} />
         </FormSection>

@@ -8,7 +8,7 @@ import type { MovementType } from '../../../services/api';
 import { MovementForm } from '../components/MovementForm';
 import { useItem, type ItemRouteParams } from '../hooks/useItem';
 
-type Params = ItemRouteParams & { type: MovementType; failedWriteId?: string };
+type Params = ItemRouteParams & { type: MovementType; editedWriteId?: string };
 
 /** Stock In, Stock Out and Count stock. A refused stock-out can turn into a count. */
 export function MovementSheet({ route: { params } }: StaticScreenProps<Params>) {
@@ -28,7 +28,7 @@ export function MovementSheet({ route: { params } }: StaticScreenProps<Params>) 
       key={type}
       item={result.data}
       type={type}
-      failedWriteId={type === params.type ? params.failedWriteId : undefined}
+      editedWriteId={type === params.type ? params.editedWriteId : undefined}
       onCount={() => setType('correction')}
     />
   );

@@ -5,6 +5,7 @@ import type { QueuedWrite } from '../../../services/offline';
 import type { Tone } from '../../../theme';
 import { toLocalDate } from '../../../utils/calendar';
 import { formatTime } from '../../../utils/dateFormat';
+import { formatSignedInteger } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 import type { PendingStep } from './pendingStock';
 
@@ -31,16 +32,35 @@ export function canReverse(
 }
 
 /** `Out 6 · Sale` */
-export function formatMovementTitle({ type, quantity, reason, reversalOfId }: Movement): string {
-  if (reversalOfId) {
-    return i18n.t(`stock.history.${type === 'in' ? 'reversalOfIn' : 'reversalOfOut'}`, {
-      quantity,
-    });
-  }
+export function formatMovementTitle(movement: Movement): string {
+  return joinDetails(formatMovementAction(movement), formatMovementReason(movement));
+}
+
+/** The row for a screen reader: `Out 6, result 4 · Sale · 11:40 am · Siti` */
+export function formatMovementLabel(entry: HistoryEntry): string {
+  const action = formatMovementAction(entry);
+  // A correction's action has no number.
+  const hasDelta = entry.type === 'correction';
   return joinDetails(
-    i18n.t(`stock.history.${type}`, { quantity }),
-    i18n.t(`stock.reasons.${reason}`),
+    i18n.t('stock.history.summary', {
+      action: hasDelta ? `${action} ${formatSignedInteger(entry.quantityDelta)}` : action,
+      quantity: entry.resultingQty,
+    }),
+    formatMovementReason(entry),
+    formatMovementDetails(entry),
+    formatMovementNote(entry),
+    entry.isPending && i18n.t('common.pending'),
+    entry.reversed && i18n.t('stock.badges.reversed'),
   );
+}
+
+function formatMovementAction({ type, quantity, reversalOfId }: Movement): string {
+  const reversalKey = type === 'in' ? 'reversalOfIn' : 'reversalOfOut';
+  return i18n.t(`stock.history.${reversalOfId ? reversalKey : type}`, { quantity });
+}
+
+function formatMovementReason({ reason, reversalOfId }: Movement): string | null {
+  return reversalOfId ? null : i18n.t(`stock.reasons.${reason}`);
 }
 
 /** `11:40 am · Siti` */

@@ -29,11 +29,11 @@ export function openStockWriteEditor(
   write: StockWrite,
 ): void {
   if (write.kind === 'createItem')
-    return navigation.navigate('AddItem', { failedWriteId: write.id });
+    return navigation.navigate('AddItem', { editedWriteId: write.id });
   navigation.navigate('StockMovement', {
     itemId: resolveRecordId(write.recordId),
     outletId: write.outletId,
     type: write.body.type,
-    failedWriteId: write.id,
+    editedWriteId: write.id,
   });
 }

@@ -9,9 +9,10 @@ import { describeUpload, describeWrite } from '../utils/describeWrite';
 interface Props {
   write: QueuedWrite | PhotoUpload;
   trailing?: ReactNode;
+  onPress?: () => void;
 }
 
-export function WriteRow({ write, trailing }: Props) {
+export function WriteRow({ write, trailing, onPress }: Props) {
   const { title, icon, tone } = 'kind' in write ? describeWrite(write) : describeUpload(write);
   return (
     <Row
@@ -19,6 +20,7 @@ export function WriteRow({ write, trailing }: Props) {
       subtitle={useWriteSubtitle(write)}
       leading={<IconTile content={{ icon }} tone={tone} shape="circle" size={36} />}
       trailing={trailing}
+      onPress={onPress}
     />
   );
 }

@@ -8,6 +8,7 @@ import { useQueueAction } from './useQueueAction';
 export function useDiscardAction(
   question: { title: string; message: string },
   discard: () => Promise<void>,
+  { showsToast = true } = {},
 ): CardAction {
   const { t } = useTranslation();
   const { isBusy, run } = useQueueAction();
@@ -20,7 +21,7 @@ export function useDiscardAction(
       cancelLabel: t('sync.discard.keep'),
       isDestructive: true,
     });
-    if (isConfirmed) await run(discard, t('sync.discard.done'));
+    if (isConfirmed) await run(discard, showsToast ? t('sync.discard.done') : undefined);
   }
 
   return { label, tone: 'neutral', isBusy, onPress: confirmDiscard };

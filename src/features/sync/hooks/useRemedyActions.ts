@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { askConfirmation } from '../../../components/feedback';
-import { discardWrite, dropCorrection, redateWrite, retryWrite } from '../../../services/offline';
+import { dropCorrection, redateWrite, retryWrite } from '../../../services/offline';
 import { useIsOnline } from '../../../stores/connectivity';
-import { isCustomerWrite, openCustomerWriteEditor } from '../../customers';
-import { openStockWriteEditor } from '../../stock';
 import type { CardAction } from '../components/ActionBar';
-import { describeWrite } from '../utils/describeWrite';
 import { listRemedies, type Remedy } from '../utils/failures';
+import { openWriteEditor } from '../utils/openWriteEditor';
 import type { FailedGroup } from '../utils/writeGroups';
-import { useDiscardAction } from './useDiscardAction';
+import { useDiscardWriteAction } from './useDiscardWriteAction';
 import { useQueueAction } from './useQueueAction';
 
 /** The buttons of a failed write's card. */
@@ -19,18 +17,7 @@ export function useRemedyActions({ write, dependents }: FailedGroup): CardAction
   const navigation = useNavigation();
   const { isBusy, run } = useQueueAction();
   const queuedMessage = useIsOnline() ? undefined : t('sync.failed.retryQueued');
-
-  const count = dependents.length;
-  const consequence = t(count > 0 ? 'sync.discard.withDependents' : 'sync.discard.message', {
-    title: describeWrite(write).title,
-    count,
-  });
-  // The server can fail after it has applied a write.
-  const mayBeSaved = write.failure?.code === 'server_error';
-  const message = mayBeSaved ? `${consequence}\n\n${t('sync.discard.mayBeSaved')}` : consequence;
-  const discard = useDiscardAction({ title: t('sync.discard.title'), message }, () =>
-    discardWrite(write),
-  );
+  const discard = useDiscardWriteAction(write, dependents.length);
 
   async function confirmRedate(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -45,10 +32,7 @@ export function useRemedyActions({ write, dependents }: FailedGroup): CardAction
     discard,
     edit: {
       label: t('sync.failed.edit'),
-      onPress: () =>
-        isCustomerWrite(write)
-          ? openCustomerWriteEditor(navigation, write)
-          : openStockWriteEditor(navigation, write),
+      onPress: () => openWriteEditor(navigation, write),
     },
     retry: {
       label: t('common.tryAgain'),

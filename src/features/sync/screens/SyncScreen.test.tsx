@@ -95,6 +95,28 @@ test('Discard warns that a write with server errors may have been saved', async 
   await press('Keep');
 });
 
+test.each([
+  ['Stock Out 5', 1],
+  ['Stock Out 7', 0],
+])('Discard of the waiting %s shows %i warnings of an attempt', async (title, expectedCount) => {
+  server.on('POST /items/stout/movements', buildErrorReply(429, 'throttled'));
+  const attemptedWrite = { ...STOCK_OUT, failure: null };
+  const body = { ...STOCK_OUT.body, quantity: 7 };
+  await openSync(attemptedWrite, {
+    ...attemptedWrite,
+    id: 'next',
+    sequence: 3,
+    wasSent: false,
+    body,
+  });
+  await press(new RegExp(title));
+
+  await press('Discard');
+
+  expect(screen.queryAllByText(/It may have reached the server/)).toHaveLength(expectedCount);
+  await press('Keep');
+});
+
 test('a count that is too old cannot be sent as today', async () => {
   const body = { type: 'correction', reason: 'count', countedQuantity: 5 };
   const failure = { code: 'validation_error', details: { occurredAt: [{ code: 'too_old' }] } };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,6 +31,7 @@ const isStuck = (write: QueuedWrite): boolean => write.serverErrorCount >= MAX_S
 
 export function SyncScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const { isOnline, lastSyncedAt } = useConnectivityStore();
   const waitingWrites = useWaitingWrites();
@@ -96,7 +98,22 @@ export function SyncScreen() {
       <CardList
         items={[...waitingWrites.filter((write) => !isStuck(write)), ...uploads.waiting]}
         getKey={getWriteId}
-        renderItem={(write) => <WriteRow write={write} trailing={pendingMark} />}
+        renderItem={(write) =>
+          'kind' in write ? (
+            <WriteRow
+              write={write}
+              trailing={
+                <>
+                  {pendingMark}
+                  <Icon name="chevron-right" size={18} color="secondaryText" />
+                </>
+              }
+              onPress={() => navigation.navigate('WaitingWrite', { writeId: write.id })}
+            />
+          ) : (
+            <WriteRow write={write} trailing={pendingMark} />
+          )
+        }
         header={header}
         footer={hasWaiting ? footer : null}
       />
