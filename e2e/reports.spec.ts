@@ -97,7 +97,7 @@ test('two redemptions do not multiply two visits', async ({ page, arrange, admin
 
   await openTab(page, 'Activity');
   await expect(page.getByLabel('Visitors: 1. 2 visits · RM30.00')).toBeVisible();
-  await expect(page.getByLabel('Redeemed: 1. 2 times · 10 points')).toBeVisible();
+  await expect(page.getByLabel('Customers who redeemed: 1. 2 times · 10 points')).toBeVisible();
   await openVisitReport(page);
   await expect(page.getByLabel('Outlet A, Visits 2, Member spend (RM) 30.00')).toBeVisible();
   expect(await readPdfText(page)).toContain('Outlet A 2 1 1 0 30.00 30 10');

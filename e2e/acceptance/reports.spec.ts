@@ -23,7 +23,7 @@ test("acceptance check 10: Activity counts today's registrations and visits, and
 
   await expect(page.getByLabel('Visitors: 2. 3 visits · RM137.70')).toBeVisible();
   await expect(page.getByLabel('New customers: 2.')).toBeVisible();
-  await expect(page.getByLabel('Earned points: 2. 3 times · 135 points')).toBeVisible();
+  await expect(page.getByLabel('Customers who earned: 2. 3 times · 135 points')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Call Aisyah' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Call Daniel' })).toBeHidden();
 });

@@ -63,7 +63,9 @@ test('a tile counts customers, and its caption their events and points', async (
 
   await openActivity();
 
-  expect(await screen.findByLabelText('Redeemed: 3. 4 times · 650 points')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('Customers who redeemed: 3. 4 times · 650 points'),
+  ).toBeOnTheScreen();
 });
 
 test('the date rolls over at midnight in Kuala Lumpur', async () => {
