@@ -98,7 +98,7 @@ test('the worked example of a new rate is what a visit then earns', async ({ pag
   await expect(page.getByText('A visit of RM45.90 earns 68 points.')).toBeVisible();
   await page.getByRole('button', { name: 'Save settings' }).click();
 
-  await expect(page.getByText('1.5 points per RM1 · low stock at 5')).toBeVisible();
+  await expect(page.getByText('1.5 points per RM1 · alert level 5')).toBeVisible();
   expect((await arrange.logVisit(customer, outlet)).pointsBalance).toBe(68);
 });
 
@@ -106,7 +106,7 @@ test('a new default threshold is saved', async ({ page, adminClient }) => {
   await signIn(page, ADMIN);
   await openAdminSection(page, 'Settings');
 
-  await page.getByLabel('Default threshold', { exact: true }).fill('12');
+  await page.getByLabel('Default alert level', { exact: true }).fill('12');
   await page.getByRole('button', { name: 'Save settings' }).click();
 
   await expect(page.getByText('Settings saved')).toBeVisible();

@@ -29,11 +29,11 @@ test.beforeEach(async ({ page, arrange }) => {
 
 test('the focused field stays in view when a keyboard shrinks the form', async ({ page }) => {
   await openAdminSection(page, 'Settings');
-  await getField(page, 'Default threshold').focus();
+  await getField(page, 'Default alert level').focus();
 
   await page.setViewportSize(ABOVE_KEYBOARD);
 
-  await expect(getField(page, 'Default threshold')).toBeInViewport({ ratio: 1 });
+  await expect(getField(page, 'Default alert level')).toBeInViewport({ ratio: 1 });
 });
 
 test('a refused form scrolls to an error that is out of view', async ({ page }) => {
@@ -62,11 +62,11 @@ test('a form with several errors scrolls to the first', async ({ page }) => {
 test('an edit that is corrected after a lost response is saved', async ({ page, adminClient }) => {
   await openAdminSection(page, 'Settings');
   await loseNextResponse(page, '**/settings');
-  await getField(page, 'Default threshold').fill('12');
+  await getField(page, 'Default alert level').fill('12');
   await getButton(page, 'Save settings').click();
   await expect(getButton(page, /^Offline/)).toBeVisible();
 
-  await getField(page, 'Default threshold').fill('20');
+  await getField(page, 'Default alert level').fill('20');
   await getButton(page, 'Save settings').click();
 
   await expect(page.getByText('Settings saved')).toBeVisible();

@@ -23,7 +23,7 @@ test("an edit renames the item everywhere and changes one outlet's threshold", a
 
   await chooseMenuAction(page, 'Edit item');
   await getField(page, 'Name').fill('Tiger Lager');
-  await getField(page, 'Low-stock alert at').fill('12');
+  await getField(page, 'Alert level').fill('12');
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('Alert at 12 or fewer')).toBeVisible();

@@ -37,9 +37,9 @@ ITEM_ALIASES = {
         *("Kuantiti", "Stok", "Baki stok", "库存", "数量", "库存数量"),
     ],
     Column.LOW_THRESHOLD: [
-        *("Low stock", "Low threshold", "Low stock threshold", "Threshold", "Reorder level"),
-        *("Reorder point", "Minimum stock", "Min stock"),
-        *("Stok rendah", "Stok minimum", "低库存", "最低库存"),
+        *("Alert level", "Low stock", "Low threshold", "Low stock threshold", "Threshold"),
+        *("Reorder level", "Reorder point", "Minimum stock", "Min stock"),
+        *("Paras amaran", "Stok rendah", "Stok minimum", "提醒数量", "低库存", "最低库存"),
     ],
     Column.STATUS: ["Item status", "Status barang", "商品状态"],
     Column.HANDLE: ["Handle"],

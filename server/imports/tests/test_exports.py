@@ -47,7 +47,7 @@ def test_item_export_keeps_text_as_text(admin_api, outlet):
 
     assert response.content.decode() == (
         '\ufeff"Name","Category","Unit","Barcode","Pack size",'
-        '"In stock [Bangsar]","Low stock [Bangsar]","Item status [Bangsar]"\r\n'
+        '"In stock [Bangsar]","Alert level [Bangsar]","Item status [Bangsar]"\r\n'
         '"\'=1+1","Drinks","can","\'0012345678905",24,7,5,"active"\r\n'
     )
 

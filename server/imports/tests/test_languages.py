@@ -9,8 +9,8 @@ from stock.models import Product
 @pytest.mark.parametrize(
     ("kind", "content"),
     [
-        ("items", "Nama,Kategori,Unit,Kuantiti,Stok rendah,Kod bar,Saiz pek,Status barang\nMilo"),
-        ("items", "名称,类别,单位,库存,低库存,条码,每箱数量,商品状态\nMilo"),
+        ("items", "Nama,Kategori,Unit,Kuantiti,Paras amaran,Kod bar,Saiz pek,Status barang\nMilo"),
+        ("items", "名称,类别,单位,库存,提醒数量,条码,每箱数量,商品状态\nMilo"),
         (
             "customers",
             "Telefon,Nama,Tarikh lahir,Baki mata,Tiada tawaran,Cawangan asal\n0123456789",

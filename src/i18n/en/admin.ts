@@ -92,9 +92,9 @@ export const admin = {
   },
   settings: {
     title: 'Settings',
-    purpose: 'Points rate and low-stock alert',
-    summary_one: '{{count}} point per RM1 · low stock at {{threshold, number}}',
-    summary_other: '{{count}} points per RM1 · low stock at {{threshold, number}}',
+    purpose: 'Points rate and default alert level',
+    summary_one: '{{count}} point per RM1 · alert level {{threshold, number}}',
+    summary_other: '{{count}} points per RM1 · alert level {{threshold, number}}',
     points: 'Points',
     rate: 'Points per RM1',
     rateHint: 'Applies to visits from now on. Points already earned do not change.',
@@ -104,7 +104,7 @@ export const admin = {
     example_one: 'A visit of {{amount}} earns {{count, number}} point. Points are rounded down.',
     example_other: 'A visit of {{amount}} earns {{count, number}} points. Points are rounded down.',
     lowStock: 'Low stock',
-    threshold: 'Default threshold',
+    threshold: 'Default alert level',
     thresholdHint:
       'A new item is marked low at this quantity or fewer. Existing items keep their own.',
     save: 'Save settings',

@@ -101,7 +101,7 @@ export const imports = {
     barcode: 'Barcode',
     pack_size: 'Pack size',
     quantity: 'In stock',
-    low_threshold: 'Low stock',
+    low_threshold: 'Alert level',
     status: 'Item status',
     handle: 'Handle',
     option_1: 'Option 1 value',

@@ -151,7 +151,7 @@ export const stock = {
     unit: 'Unit',
     unitPlaceholder: 'can, bottle…',
     openingQuantity: 'Opening quantity',
-    threshold: 'Low-stock alert at',
+    threshold: 'Alert level',
     barcode: 'Barcode (optional)',
     packSize: 'Pack size (optional)',
     packSizeHint: 'Number in a carton',

@@ -91,8 +91,8 @@ export const admin: Translation['admin'] = {
   },
   settings: {
     title: 'Tetapan',
-    purpose: 'Kadar mata dan amaran stok rendah',
-    summary: '{{count}} mata setiap RM1 · stok rendah pada {{threshold, number}}',
+    purpose: 'Kadar mata dan paras amaran biasa',
+    summary: '{{count}} mata setiap RM1 · paras amaran {{threshold, number}}',
     points: 'Mata',
     rate: 'Mata setiap RM1',
     rateHint: 'Untuk kunjungan mulai sekarang. Mata yang sudah didapat tidak berubah.',

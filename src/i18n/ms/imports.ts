@@ -99,7 +99,7 @@ export const imports: Translation['imports'] = {
     barcode: 'Kod bar',
     pack_size: 'Saiz pek',
     quantity: 'Kuantiti',
-    low_threshold: 'Stok rendah',
+    low_threshold: 'Paras amaran',
     status: 'Status barang',
     handle: 'Handle',
     option_1: 'Option 1 value',

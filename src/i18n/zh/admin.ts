@@ -82,8 +82,8 @@ export const admin: Translation['admin'] = {
   },
   settings: {
     title: '设置',
-    purpose: '积分比率和低库存提醒',
-    summary: '每 RM1 得 {{count}} 分 · 低库存为 {{threshold, number}}',
+    purpose: '积分比率和默认提醒数量',
+    summary: '每 RM1 得 {{count}} 分 · 提醒数量 {{threshold, number}}',
     points: '积分',
     rate: '每 RM1 所得积分',
     rateHint: '适用于今后的消费。已获得的积分不变。',

@@ -90,7 +90,7 @@ export const imports: Translation['imports'] = {
     barcode: '条码',
     pack_size: '每箱数量',
     quantity: '库存',
-    low_threshold: '低库存',
+    low_threshold: '提醒数量',
     status: '商品状态',
     handle: 'Handle',
     option_1: 'Option 1 value',

@@ -137,7 +137,7 @@ export const stock: Translation['stock'] = {
     unit: '单位',
     unitPlaceholder: '罐、瓶…',
     openingQuantity: '期初数量',
-    threshold: '低库存提醒数量',
+    threshold: '提醒数量',
     barcode: '条码（选填）',
     packSize: '每箱数量（选填）',
     packSizeHint: '一箱有多少',
