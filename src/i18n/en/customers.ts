@@ -77,6 +77,7 @@ export const customers = {
     offlineTitle: 'History loads when you are online',
     offlineHint: 'You can still log a visit and redeem points.',
     adminHint: 'Tap a row to correct it',
+    pendingHint: 'Tap a pending row to edit or discard it',
     workerHint: 'Tap a row from today at your outlet to correct it',
     incomplete: 'Earlier history loads when you are online.',
     earned: 'Earned · {{amount}}',

@@ -76,6 +76,7 @@ export const customers: Translation['customers'] = {
     offlineTitle: 'Sejarah dimuatkan apabila ada internet',
     offlineHint: 'Anda masih boleh rekod kunjungan dan tebus mata.',
     adminHint: 'Tekan baris untuk membetulkannya',
+    pendingHint: 'Tekan baris yang menunggu untuk menyunting atau membuangnya',
     workerHint: 'Tekan baris hari ini di cawangan anda untuk membetulkannya',
     incomplete: 'Sejarah lama dimuatkan apabila ada internet.',
     earned: 'Dapat · {{amount}}',

@@ -75,6 +75,7 @@ export const customers: Translation['customers'] = {
     offlineTitle: '联网后会加载记录',
     offlineHint: '你仍可以记录消费和兑换积分。',
     adminHint: '点击一行即可更正',
+    pendingHint: '点击待发送的记录即可修改或放弃',
     workerHint: '点击本店今天的记录即可更正',
     incomplete: '联网后会加载更早的记录。',
     earned: '获得 · {{amount}}',

@@ -74,6 +74,13 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
   const getVisitGroupTitle = ({ localDate, outletId }: HistoryRecord) =>
     joinDetails(formatRelativeDate(localDate, today), getOutletName(outletId));
 
+  function getHint(): string | null {
+    if (!isOnline) return pendingIds.size > 0 ? t('customers.history.pendingHint') : null;
+    if (!records.some(getOpener)) return null;
+    return t(isAdmin ? 'customers.history.adminHint' : 'customers.history.workerHint');
+  }
+  const hint = getHint();
+
   function renderEmpty(): ReactElement {
     if (isKnown) {
       return (
@@ -123,9 +130,9 @@ export function CustomerHistory({ view, notice }: { view: CustomerView; notice?:
             value={tab}
             onChange={setTab}
           />
-          {isOnline && records.some(getOpener) && (
+          {hint && (
             <Text variant="caption" color="secondaryText" style={styles.hint}>
-              {t(isAdmin ? 'customers.history.adminHint' : 'customers.history.workerHint')}
+              {hint}
             </Text>
           )}
         </View>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useForm, type FormSuccess } from '../../../components/forms';
 import { useInitialWrite } from '../../../hooks/useQueuedWrites';
-import type { Category, Product } from '../../../services/api';
+import { ApiError, type Category, type Product } from '../../../services/api';
 import { useDevice } from '../../../services/device';
 import { parseWholeNumber } from '../../../utils/numbers';
 import { useOutletScope, useSettings } from '../../outlets';
@@ -54,6 +54,8 @@ export function useAddItemForm(params: AddItemParams) {
   });
 
   async function saveItems(values: AddItemValues): Promise<FormSuccess | null> {
+    // The write was acknowledged before this form mounted, as when Android restores a draft.
+    if (params.editedWriteId && !editedWrite) throw new ApiError('idempotency_key_reused');
     const fields = {
       ...parseProductValues(values),
       openingQuantity: parseWholeNumber(values.openingQuantity) ?? 0,
