@@ -38,6 +38,10 @@ export const test = base.extend<{
     provide(async (name) => {
       const filePath = path.join(OUTPUT_DIRECTORY, 'screenshots', project.name, `${name}.png`);
       await takeSettledScreenshot(page, filePath);
-      expect.soft(await listAccessibilityFailures(page), `accessibility of ${name}`).toEqual([]);
+      // A toast that fades during the scan has a low contrast for that moment.
+      await expect
+        .configure({ soft: true })
+        .poll(() => listAccessibilityFailures(page), `accessibility of ${name}`)
+        .toEqual([]);
     }),
 });

@@ -12,7 +12,7 @@ import { loadClock, recordServerTime } from './offline/clock';
 import { startConnectivityMonitor } from './offline/connectivity';
 import { loadLastSyncTime, recordSync } from './offline/lastSync';
 import { closeQueryCache, flushQueryCache } from './offline/queryPersistence';
-import { loadQueue } from './offline/queueStorage';
+import { getWrites, loadQueue } from './offline/queueStorage';
 import { replayResponses } from './offline/responses';
 import { startSender } from './offline/sender';
 import type { ResponseHandlers } from './offline/writes';
@@ -32,12 +32,13 @@ export async function startServices({
 }: ServiceOptions): Promise<() => void> {
   const { crashReporter, connectivity } = device;
   await Promise.all([
-    loadClock(),
     loadLastSyncTime(),
     loadQueue(),
     useLanguageStore.persist.rehydrate(),
     useSelectedOutletStore.persist.rehydrate(),
   ]);
+  const waitingWrites = getWrites().filter((write) => !write.failure);
+  await loadClock(waitingWrites.map((write) => write.occurredAt));
   await restoreSession(device);
   const sendContext = { responseHandlers, crashReporter };
 

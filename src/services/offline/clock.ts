@@ -7,9 +7,10 @@ const TOLERANCE_MS = 5000;
 let offsetMs = 0;
 let lastStampMs = 0;
 
-export async function loadClock(): Promise<void> {
+/** `waitingStamps` are those of the writes that an earlier run left in the queue. */
+export async function loadClock(waitingStamps: string[] = []): Promise<void> {
   offsetMs = Number(await AsyncStorage.getItem(STORAGE_KEY));
-  lastStampMs = 0;
+  lastStampMs = waitingStamps.reduce((latest, stamp) => Math.max(latest, Date.parse(stamp)), 0);
 }
 
 /** The phone's time in epoch milliseconds, corrected by its last known offset from the server. */
@@ -25,9 +26,10 @@ export function stampOccurrence(): string {
 
 export async function recordServerTime(dateHeader: string): Promise<void> {
   const measuredMs = Date.parse(dateHeader) - Date.now();
-  if (Number.isNaN(measuredMs) || Math.abs(measuredMs - offsetMs) <= TOLERANCE_MS) return;
-  offsetMs = Math.abs(measuredMs) > TOLERANCE_MS ? measuredMs : 0;
+  if (Number.isNaN(measuredMs)) return;
   // Stamps from a clock that ran fast would otherwise hold later ones in the future.
-  lastStampMs = Math.min(lastStampMs, getCurrentTime());
+  if (lastStampMs > Date.parse(dateHeader) + TOLERANCE_MS) lastStampMs = 0;
+  if (Math.abs(measuredMs - offsetMs) <= TOLERANCE_MS) return;
+  offsetMs = Math.abs(measuredMs) > TOLERANCE_MS ? measuredMs : 0;
   await AsyncStorage.setItem(STORAGE_KEY, String(offsetMs));
 }
