@@ -55,9 +55,10 @@ test('a visit whose reply is lost counts once', async ({ page, arrange, adminCli
 
   await logVisit(page, '50.00');
 
+  await expect.poll(() => postCount).toBe(2);
+  await expect(page.getByText('Pending')).toHaveCount(0);
   await expect(getButton(page, /Earned · RM50\.00/)).toHaveCount(1);
   await expectBalance(page, 50);
-  expect(postCount).toBe(2);
   const { data } = await sdk.getCustomer({
     client: adminClient,
     path: { customerId: customer.id },
